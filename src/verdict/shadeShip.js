@@ -1,0 +1,62 @@
+import { COMPANY, FACT, demandsBetween } from "./demands";
+import { zonesAround } from "./distance/surroundings";
+import { colourOf } from "./doubts";
+import { reasonsAnywhere, reasonsAtSite } from "./ownReasons";
+import { AMBER, COMPANY_FAILS, RED, SHADE_OF_COLOUR, createCanvas, stacksWithin, toSlots } from "./shading";
+import { sitesOf } from "./sites";
+import { loadToPlace } from "./stowage";
+
+function paintOwnRules(canvas, stowage, load) {
+  const anywhere = SHADE_OF_COLOUR[colourOf(reasonsAnywhere(stowage, load))];
+  const shades = [];
+  const shadeAt = (site) =>
+    (shades[site.index] ??= anywhere | SHADE_OF_COLOUR[colourOf(reasonsAtSite(stowage, load, site))]);
+  const sites = sitesOf(stowage.ship);
+  for (const { index, rows } of stowage.ship.blocks) {
+    const starboardEdge = 1 << (rows.length - 1);
+    canvas.stacks[shadeAt(sites[index].outer)][index] |= starboardEdge | 1;
+    canvas.stacks[shadeAt(sites[index].inner)][index] |= (starboardEdge - 1) & ~1;
+  }
+}
+
+/** "Open on top of closed" is the one rule that tells the tiers of a stack apart. */
+function paintByTier(canvas, { block, byTier }, unit, sure, unsure) {
+  block.tiers.forEach((tier, height) => {
+    const { certain, possible } = byTier[Math.sign(tier - unit.slot.tier) + 1];
+    canvas.tiers.push({ block, height, stacks: stacksWithin(block, unit.x, certain.reach), shade: sure });
+    canvas.tiers.push({ block, height, stacks: stacksWithin(block, unit.x, possible.reach), shade: unsure });
+  });
+}
+
+function paintAround(canvas, unit, type, { needIndex, weight }) {
+  const zones = zonesAround(unit.surroundings, needIndex, type, unit.load.type);
+  const unsure = weight === COMPANY ? COMPANY_FAILS : AMBER;
+  const sure = weight === FACT ? RED : unsure;
+  const sureStacks = canvas.stacks[sure];
+  for (let at = 0; at < zones.length; at++) {
+    const { block, certain, possible, byTier } = zones[at];
+    if (byTier) paintByTier(canvas, zones[at], unit, sure, unsure);
+    else {
+      sureStacks[block.index] |= stacksWithin(block, unit.x, certain);
+      if (possible > certain) canvas.stacks[unsure][block.index] |= stacksWithin(block, unit.x, possible);
+    }
+  }
+}
+
+/** The shade of every slot on the ship for one container, by slot number. It runs the same rules as `judgeSlot`. */
+export function shadeShip(stowage, container) {
+  const { ship, units, companyRules } = stowage;
+  const load = loadToPlace(stowage, container);
+  const canvas = createCanvas(ship);
+  paintOwnRules(canvas, stowage, load);
+
+  const itself = stowage.unitsByKey.get(container.key);
+  const byLoad = [];
+  for (let at = 0; at < units.length; at++) {
+    const unit = units[at];
+    if (unit === itself) continue;
+    const demands = (byLoad[unit.load.index] ??= demandsBetween(companyRules, load, unit.load));
+    for (let next = 0; next < demands.length; next++) paintAround(canvas, unit, load.type, demands[next]);
+  }
+  return toSlots(canvas, ship);
+}
