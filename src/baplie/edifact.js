@@ -24,6 +24,17 @@ function shieldReleased(text, release) {
   return from === 0 ? text : pieces.join("") + text.slice(from);
 }
 
+/** The file's line, from 1, that holds this offset of the flattened text. */
+function lineAt(text, offset, terminatingBreak) {
+  let line = 1;
+  for (let at = 0, kept = 0; at < text.length; at++) {
+    const character = text[at];
+    if ((character === terminatingBreak || !"\r\n\0".includes(character)) && kept++ === offset) break;
+    if (character === "\n" || (character === "\r" && text[at + 1] !== "\n")) line++;
+  }
+  return line;
+}
+
 /** A component as the sender meant it. */
 export const plainText = (component = "") =>
   component.replace(/\ue000(.)/g, (_, shielded) => String.fromCharCode(shielded.charCodeAt(0) - SHIELD)).trim();
@@ -44,21 +55,19 @@ export function openInterchange(text) {
   const service = opening[1] ?? DEFAULT_SERVICE;
   const [component, element, , release] = service;
   const flat = flatten(text, terminatingBreak);
-  return {
-    body: release === " " ? flat : shieldReleased(flat, release),
-    start: opening.index + (opening[1] ? opening[0].length : 0),
-    component,
-    element,
-    terminator: service.at(-1),
-    /** The file's line, from 1, that holds this offset of `body`. */
-    lineAt(offset) {
-      let line = 1;
-      for (let at = 0, kept = 0; at < text.length; at++) {
-        const character = text[at];
-        if ((character === terminatingBreak || !"\r\n\0".includes(character)) && kept++ === offset) break;
-        if (character === "\n" || (character === "\r" && text[at + 1] !== "\n")) line++;
-      }
-      return line;
-    },
-  };
+  const body = release === " " ? flat : shieldReleased(flat, release);
+  const start = opening.index + (opening[1] ? opening[0].length : 0);
+  const terminator = service.at(-1);
+  const tagOf = (segment) => segment.split(element, 1)[0].replace(/\s/g, "").toUpperCase();
+
+  /** Throws a Refusal that names the segment with this number, from 1, and its line. */
+  function refuse(code, number, values) {
+    let offset = start;
+    for (let passed = 1; passed < number; passed++) offset = body.indexOf(terminator, offset) + 1;
+    const [segment] = body.slice(offset, offset + 1000).split(terminator);
+    const line = lineAt(text, offset + segment.length - segment.trimStart().length, terminatingBreak);
+    throw new Refusal(code, { ...values, line, number, segment: plainText(tagOf(segment)).slice(0, 12) });
+  }
+
+  return { body, start, component, element, terminator, tagOf, refuse };
 }

@@ -32,7 +32,7 @@ export function createCatalogue(companyRules) {
         index: kindIndex,
         traits,
         scopes,
-        bitsWith: [],
+        pairings: [],
       }));
       return { ...substance, index, kind };
     });

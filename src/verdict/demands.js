@@ -1,7 +1,7 @@
 import { NEEDS } from "./distance/needs";
 import { bindingRules } from "./pairRules/companyRules";
 import { runningReefer } from "./pairRules/runningReefer";
-import { eachAsked, overallDoubt } from "./requirements";
+import { askedBetween, overallDoubt } from "./requirements";
 
 // A set of demands is one integer: a bit for each need as a fact, as a doubt, and as a company rule.
 export const FACT = 0;
@@ -15,12 +15,16 @@ const asDoubts = (bits) => (bits & ~FACT_BITS) | ((bits & FACT_BITS) << NEEDS.le
 export const reeferBitsOf = (substances) =>
   substances.flatMap(runningReefer.needs).reduce((bits, need) => bits | bitOf(need, DOUBT), 0);
 
-function bitsBetweenKinds(companyRules, a, b) {
+/** What two kinds of substance ask of each other, told from the side of `first`. Worked out once. */
+export function betweenKinds(companyRules, a, b) {
+  const known = a.pairings[b.index];
+  if (known) return known;
+  const asked = askedBetween(a.traits, b.traits);
+  const rules = companyRules.length ? bindingRules(companyRules, a.scopes, b.scopes) : companyRules;
   let bits = 0;
-  eachAsked(a.traits, b.traits, ({ need, doubt }) => (bits |= bitOf(need, doubt ? DOUBT : FACT)));
-  for (const rule of bindingRules(companyRules, a.scopes, b.scopes)) bits |= bitOf(rule.minLevel, COMPANY);
-  a.bitsWith[b.index] = b.bitsWith[a.index] = bits;
-  return bits;
+  for (let at = 0; at < asked.length; at++) bits |= bitOf(asked[at].need, asked[at].doubt ? DOUBT : FACT);
+  for (let at = 0; at < rules.length; at++) bits |= bitOf(rules[at].minLevel, COMPANY);
+  return (a.pairings[b.index] = b.pairings[a.index] = { first: a, asked, rules, bits });
 }
 
 const lists = new Map();
@@ -45,8 +49,8 @@ export function demandsBetween(companyRules, load, other) {
     const a = substances[i];
     for (let j = 0; j < others.length; j++) {
       const b = others[j];
-      const asked = a.kind.bitsWith[b.kind.index] ?? bitsBetweenKinds(companyRules, a.kind, b.kind);
-      bits |= asked & FACT_BITS && overallDoubt(a, b) ? asDoubts(asked) : asked;
+      const asked = (a.kind.pairings[b.kind.index] ?? betweenKinds(companyRules, a.kind, b.kind)).bits;
+      bits |= asked & ~bits & FACT_BITS && overallDoubt(a, b) ? asDoubts(asked) : asked;
     }
   }
   if (load.reserved || other.reserved) bits = asDoubts(bits);

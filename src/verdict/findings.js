@@ -1,7 +1,7 @@
 import { groupBy } from "@/src/lib/collections";
 import { unitReasons } from "./judgeSlot";
 import { withMarks } from "./marks";
-import { pairReasons, standTooClose } from "./pairReasons";
+import { pairReasons } from "./pairReasons";
 import { stowageOf } from "./stowage";
 
 function ownFindings(stowage, unit) {
@@ -21,30 +21,36 @@ function comesFirst(a, b) {
 }
 
 function pairFinding({ companyRules, marks }, a, b) {
-  const units = comesFirst(a, b) ? [a, b] : [b, a];
-  const keys = units.map((unit) => unit.container.key);
-  const { reasons, company } = pairReasons(companyRules, ...units);
-  return { id: keys.join("|"), units, reasons: withMarks(reasons, keys, marks), company };
+  const pair = pairReasons(companyRules, a, b, true);
+  if (!pair) return null;
+  const keys = [a.container.key, b.container.key];
+  return { id: `${keys[0]}|${keys[1]}`, units: [a, b], reasons: withMarks(pair.reasons, keys, marks), company: pair.company };
 }
 
 /** Adds the `fresh` units to the `settled` ones one at a time, checking each against those near it. */
 function findingsOnAdding(stowage, settled, fresh) {
   const findings = [];
-  const byBlock = stowage.ship.blocks.map(() => []);
+  const dangerous = stowage.ship.blocks.map(() => []);
+  const reefers = stowage.ship.blocks.map(() => []);
   const wholeShip = [];
-  const settle = (unit) => (unit.load.reachesWholeShip ? wholeShip : byBlock[unit.block.index]).push(unit);
+  const settle = (unit) => {
+    const { reachesWholeShip, substances } = unit.load;
+    (reachesWholeShip ? wholeShip : (substances.length ? dangerous : reefers)[unit.block.index]).push(unit);
+  };
   settled.forEach(settle);
 
   for (const unit of fresh) {
     const { load, surroundings } = unit;
     if (!load.reserved) findings.push(...ownFindings(stowage, unit));
     const check = (other) => {
-      const bothUnchecked = load.reserved && other.load.reserved;
-      if (!bothUnchecked && standTooClose(stowage.companyRules, unit, other))
-        findings.push(pairFinding(stowage, unit, other));
+      if (load.reserved && other.load.reserved) return;
+      const finding = comesFirst(unit, other) ? pairFinding(stowage, unit, other) : pairFinding(stowage, other, unit);
+      if (finding) findings.push(finding);
     };
-    for (const block of load.reachesWholeShip ? surroundings.all : surroundings.near)
-      byBlock[block.index].forEach(check);
+    const checkIn = (blocks, byBlock) => blocks.forEach((block) => byBlock[block.index].forEach(check));
+    if (load.substances.length === 0) checkIn(surroundings.adjoining, dangerous);
+    else checkIn(load.reachesWholeShip ? surroundings.all : surroundings.near, dangerous);
+    if (load.reeferBits) checkIn(surroundings.adjoining, reefers);
     wholeShip.forEach(check);
     settle(unit);
   }

@@ -5,7 +5,7 @@ import { formatSlot, sameSlot } from "@/src/vessel/slot";
 import { colourOf } from "./doubts";
 import { withMarks } from "./marks";
 import { reasonsAnywhere, reasonsAtSite } from "./ownReasons";
-import { pairReasons, standTooClose } from "./pairReasons";
+import { pairReasons } from "./pairReasons";
 import { siteAt } from "./sites";
 import { loadToPlace, unitAt } from "./stowage";
 
@@ -30,8 +30,8 @@ export function judgeSlot(stowage, container, slot) {
   const reasons = marked(unitReasons(stowage, unit), [container.key], marks);
   const company = [];
   for (const other of stowage.units) {
-    if (other.container.key === container.key || !standTooClose(companyRules, unit, other)) continue;
-    const pair = pairReasons(companyRules, unit, other);
+    const pair = other.container.key !== container.key && pairReasons(companyRules, unit, other);
+    if (!pair) continue;
     reasons.push(...marked(pair.reasons, [container.key, other.container.key], marks));
     company.push(...pair.company);
   }

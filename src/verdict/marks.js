@@ -7,11 +7,11 @@ import { canBeChecked } from "./doubts";
 
 /** Gives each doubt that can be checked its mark's id and containers, and its mark if the officer has made one. */
 export function withMarks(reasons, containerKeys, marks) {
-  const covered = [...containerKeys].sort();
+  const covered = containerKeys[0] > containerKeys[1] ? [containerKeys[1], containerKeys[0]] : containerKeys;
   return reasons.map((reason) => {
     if (reason.markId || !canBeChecked(reason.doubt)) return reason;
     const markId = `${reason.ruleId}|${reason.doubt}|${covered}`;
-    return { ...reason, markId, covered, checked: marks.get(markId) };
+    return Object.assign(reason, { markId, covered, checked: marks.get(markId) });
   });
 }
 

@@ -6,12 +6,19 @@ import { unknownNeighbour } from "./pairRules/unknownNeighbour";
 
 export const PAIR_RULES = [segregationTable, provisionCodes, compatibilityGroups, unknownNeighbour];
 
-/** Calls `visit(asked, rule, reversed)` for all that two sets of traits ask of each other, both ways. */
-export function eachAsked(own, other, visit) {
-  for (const rule of PAIR_RULES) {
-    for (const asked of rule.asks(own, other)) visit(asked, rule, false);
-    if (rule.oneWay) for (const asked of rule.asks(other, own)) visit(asked, rule, true);
+/** All that two sets of traits ask of each other: `{ rule, reversed, need, doubt, values }`. */
+export function askedBetween(own, other) {
+  const asked = [];
+  let rule, reversed;
+  const ask = (need, doubt, values) => asked.push({ rule, reversed, need, doubt, values });
+  for (let at = 0; at < PAIR_RULES.length; at++) {
+    rule = PAIR_RULES[at];
+    reversed = false;
+    rule.asks(own, other, ask);
+    reversed = true;
+    if (rule.oneWay) rule.asks(other, own, ask);
   }
+  return asked;
 }
 
 export const isSameSubstance = (a, b) => a.identity !== null && a.identity === b.identity;
@@ -19,26 +26,28 @@ export const isSameSubstance = (a, b) => a.identity !== null && a.identity === b
 /** The doubt that covers everything between two substances, or null. */
 export function overallDoubt(a, b) {
   if (a.wronglyMarked || b.wronglyMarked) return "quantity";
-  return isSameSubstance(a, b) || (a.family !== null && a.family === b.family) ? "sameSubstance" : null;
+  return (a.unNo === b.unNo && isSameSubstance(a, b)) || (a.family !== null && a.family === b.family) ? "sameSubstance" : null;
 }
 
-/** All that two substances ask of each other. `holder` is the one that carries the code, or lacks the data. */
+export const doubtUnder = (overall, doubt) => (overall === "quantity" ? firstDoubt(doubt, overall) : (doubt ?? overall));
+
+/** `holder` is the substance that carries the code, or lacks the data. */
+export const toRequirement = ({ rule, need, values }, doubt, own, other, holder) => ({
+  ruleId: rule.id,
+  source: rule.source,
+  need,
+  values,
+  doubt,
+  own,
+  other,
+  holder,
+});
+
 export function requirementsBetween(own, other) {
   const overall = overallDoubt(own, other);
-  const requirements = [];
-  eachAsked(own.traits, other.traits, (asked, rule, reversed) => {
-    const doubt = overall === "quantity" ? firstDoubt(asked.doubt, overall) : (asked.doubt ?? overall);
-    requirements.push({
-      ruleId: rule.id,
-      source: rule.source,
-      own,
-      other,
-      holder: reversed ? other : own,
-      ...asked,
-      doubt,
-    });
-  });
-  return requirements;
+  return askedBetween(own.traits, other.traits).map((asked) =>
+    toRequirement(asked, doubtUnder(overall, asked.doubt), own, other, asked.reversed ? other : own),
+  );
 }
 
 /** The highest level that is a fact, or 0. */

@@ -2,7 +2,7 @@ import { COMPANY, FACT, demandsBetween } from "./demands";
 import { zonesAround } from "./distance/surroundings";
 import { colourOf } from "./doubts";
 import { reasonsAnywhere, reasonsAtSite } from "./ownReasons";
-import { AMBER, COMPANY_FAILS, RED, SHADE_OF_COLOUR, createCanvas, stacksWithin, toSlots } from "./shading";
+import { ALL_STACKS, AMBER, COMPANY_FAILS, RED, SHADE_OF_COLOUR, createCanvas, stacksWithin, toSlots } from "./shading";
 import { sitesOf } from "./sites";
 import { loadToPlace } from "./stowage";
 
@@ -29,13 +29,19 @@ function paintByTier(canvas, { block, byTier }, unit, sure, unsure) {
 }
 
 function paintAround(canvas, unit, type, { needIndex, weight }) {
-  const zones = zonesAround(unit.surroundings, needIndex, type, unit.load.type);
+  const { wholly, partly } = zonesAround(unit.surroundings, needIndex, type, unit.load.type);
   const unsure = weight === COMPANY ? COMPANY_FAILS : AMBER;
   const sure = weight === FACT ? RED : unsure;
   const sureStacks = canvas.stacks[sure];
-  for (let at = 0; at < zones.length; at++) {
-    const { block, certain, possible, byTier } = zones[at];
-    if (byTier) paintByTier(canvas, zones[at], unit, sure, unsure);
+  // Every unit in a block closes the same blocks, so the first one does it for all.
+  if (wholly.length > 0 && !canvas.closed[sure].has(wholly)) {
+    canvas.closed[sure].add(wholly);
+    for (let at = 0; at < wholly.length; at++) sureStacks[wholly[at]] = ALL_STACKS;
+  }
+  for (let at = 0; at < partly.length; at++) {
+    const { block, certain, possible, byTier } = partly[at];
+    if (sureStacks[block.index] === ALL_STACKS) continue;
+    if (byTier) paintByTier(canvas, partly[at], unit, sure, unsure);
     else {
       sureStacks[block.index] |= stacksWithin(block, unit.x, certain);
       if (possible > certain) canvas.stacks[unsure][block.index] |= stacksWithin(block, unit.x, possible);

@@ -20,8 +20,11 @@ export const lookOfVerdict = ({ level, company }) =>
 
 /** `stacks[shade][block]` has a bit for each stack painted that shade, from port. `tiers` lists what covers one tier only. */
 export function createCanvas(ship) {
-  return { stacks: Array.from({ length: COMPANY_FAILS + 1 }, () => new Int32Array(ship.blocks.length)), tiers: [] };
+  const byShade = (make) => Array.from({ length: COMPANY_FAILS + 1 }, make);
+  return { stacks: byShade(() => new Int32Array(ship.blocks.length)), closed: byShade(() => new Set()), tiers: [] };
 }
+
+export const ALL_STACKS = -1;
 
 /** The bits of the stacks in a block whose centres are less than `reach` half rows from `x`. */
 export function stacksWithin(block, x, reach) {
@@ -37,7 +40,7 @@ export function stacksWithin(block, x, reach) {
 /** Neighbouring stacks are neighbouring slot numbers, so each run of bits is one fill. */
 function fillStacks(slots, block, stacks, shade) {
   const height = block.tiers.length;
-  for (let left = stacks; left !== 0;) {
+  for (let left = stacks & (ALL_STACKS >>> (32 - block.rows.length)); left !== 0; ) {
     const end = 32 - Math.clz32(left);
     const first = end - Math.clz32(~(left << (32 - end)));
     slots.fill(shade, block.firstSlot + first * height, block.firstSlot + end * height);

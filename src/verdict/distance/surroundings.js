@@ -1,7 +1,7 @@
 import { oncePer } from "@/src/lib/collections";
 import { gapBetween } from "@/src/vessel/gap";
 import { NEEDS } from "./needs";
-import { reachOf } from "./reach";
+import { WHOLE_BEAM, reachOf } from "./reach";
 
 // No table asks for more, so wider gaps are all alike.
 const MOST_SPACES = 4;
@@ -32,31 +32,32 @@ export function reachesIn(situation, needIndex, type, otherType) {
 
 const memoryOf = oncePer(() => []);
 
-/** How a container in each block of the ship stands to one in this block, and which blocks are near enough to matter. */
+/**
+ * How a container in each block of the ship stands to one in this block. A level reaches only the `near` blocks,
+ * and a running reefer only the `adjoining` ones.
+ */
 export function surroundingsOf(ship, block) {
   const memory = memoryOf(ship);
   if (!memory[block.index]) {
     const from = ship.blocks.map((other) => situationOf(gapBetween(other, block)));
-    memory[block.index] = {
-      from,
-      all: ship.blocks,
-      near: ship.blocks.filter((other) => !from[other.index].far),
-      zones: [],
-    };
+    const near = ship.blocks.filter(({ index }) => !from[index].far);
+    const adjoining = near.filter(({ index }) => from[index].gap.spaces === 0 || from[index].gap.sameHold);
+    memory[block.index] = { from, all: ship.blocks, near, adjoining, zones: [] };
   }
   return memory[block.index];
 }
 
 function findZones({ from, all, near }, needIndex, type, otherType) {
-  const zones = [];
+  const zones = { wholly: [], partly: [] };
   for (const block of NEEDS[needIndex] === "otherShip" ? all : near) {
     const reaches = reachesIn(from[block.index], needIndex, type, otherType);
     // Level with the other container is the strictest of the three orders.
     const { certain, possible } = reaches[1];
-    if (possible.reach === 0) continue;
+    if (certain.reach === WHOLE_BEAM) zones.wholly.push(block.index);
+    if (certain.reach === WHOLE_BEAM || possible.reach === 0) continue;
     const sameAt = (order) =>
       reaches[order].certain.reach === certain.reach && reaches[order].possible.reach === possible.reach;
-    zones.push({
+    zones.partly.push({
       block,
       certain: certain.reach,
       possible: possible.reach,
@@ -66,7 +67,7 @@ function findZones({ from, all, near }, needIndex, type, otherType) {
   return zones;
 }
 
-/** The blocks in which a need restricts a container of `type`, around one of `otherType`, and how far it reaches in each. */
+/** The blocks that a need closes to a container of `type` around one of `otherType`: `wholly`, or `partly` and how far. */
 export function zonesAround(surroundings, needIndex, type, otherType) {
   return (surroundings.zones[questionKey(needIndex, type, otherType)] ??= findZones(
     surroundings,

@@ -5,27 +5,23 @@ import { firstDoubt } from "../doubts";
 export const segregationTable = {
   id: "table",
   source: "176.83(b)",
-  asks(own, other) {
+  asks(own, other, ask) {
     const bothExplosives = own.explosives.length > 0 && other.explosives.length > 0;
-    const asked = [];
     let crossed = null;
-    for (const a of own.tableClasses) {
-      for (const b of other.tableClasses) {
+    for (let i = 0; i < own.tableClasses.length; i++) {
+      const a = own.tableClasses[i];
+      for (let j = 0; j < other.tableClasses.length; j++) {
+        const b = other.tableClasses[j];
         const cell = tableCell(a.division, b.division);
         const classes = [a.division, b.division];
         if (cell === "X") crossed ??= classes;
         else if (cell !== "*") {
           const betweenExplosives = bothExplosives && (a.subsidiary || b.subsidiary) && "explosiveSubsidiary";
-          asked.push({
-            need: Number(cell),
-            doubt: firstDoubt(firstDoubt(a.doubt, b.doubt), betweenExplosives),
-            classes,
-          });
+          ask(+cell, firstDoubt(firstDoubt(a.doubt, b.doubt), betweenExplosives), { classes });
         }
       }
     }
     // Read ship-wide, X would leave no green slot, so it reaches as far as "separated from".
-    if (crossed) asked.push({ need: 2, doubt: "x", classes: crossed, crossed: true });
-    return asked;
+    if (crossed) ask(2, "x", { classes: crossed, crossed: true });
   },
 };

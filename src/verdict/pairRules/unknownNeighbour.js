@@ -3,9 +3,8 @@ export const unknownNeighbour = {
   id: "unknownNeighbour",
   source: "176.83(a)(3), (m)",
   oneWay: true,
-  asks(own) {
-    const asked = own.missing.map((doubt) => ({ need: 2, doubt }));
-    if (own.unknownClass) asked.push({ need: 4, doubt: own.unknownClass });
-    return asked;
+  asks({ missing, unknownClass }, other, ask) {
+    for (let at = 0; at < missing.length; at++) ask(2, missing[at]);
+    if (unknownClass) ask(4, unknownClass);
   },
 };
