@@ -16,8 +16,17 @@ function versionOf([, , directory = "", , smdg = ""]) {
 function checkNothingHidden({ body, start, element, terminator, refuse }) {
   for (const opening of [`DGS${element}IMD`, `EQD${element}CN${element}`, `LOC${element}147${element}`]) {
     const pieces = body.slice(start).split(opening);
-    const at = pieces.findIndex((piece) => piece[piece.length - 1] !== terminator && piece.slice(piece.lastIndexOf(terminator) + 1).trim());
-    if (at >= 0 && at < pieces.length - 1) refuse("damagedSegment", pieces.slice(0, at + 1).join(opening).split(terminator).length);
+    const at = pieces.findIndex(
+      (piece) => piece[piece.length - 1] !== terminator && piece.slice(piece.lastIndexOf(terminator) + 1).trim(),
+    );
+    if (at >= 0 && at < pieces.length - 1)
+      refuse(
+        "damagedSegment",
+        pieces
+          .slice(0, at + 1)
+          .join(opening)
+          .split(terminator).length,
+      );
   }
 }
 
@@ -26,7 +35,9 @@ export function* readMessage(text) {
   const interchange = openInterchange(text);
   const { body, element, terminator, tagOf, refuse } = interchange;
   const { message, fieldsOf, readers } = createSegmentReaders(interchange);
-  const usual = new Map([...readers, ...PASSED_OVER.map((tag) => [tag, null])].map(([tag, read]) => [tag + element, read]));
+  const usual = new Map(
+    [...readers, ...PASSED_OVER.map((tag) => [tag, null])].map(([tag, read]) => [tag + element, read]),
+  );
   const warnings = [];
   let opened = 0;
   let inMessage = false;
@@ -77,7 +88,8 @@ export function* readMessage(text) {
     readSegments(segments, count);
     count += segments.length;
     from = end + 1;
-    if (message.units.length > MAX_CONTAINERS) throw new Refusal("tooManyContainers", { most: MAX_CONTAINERS });
+    if (Math.max(message.units.length, message.cells.length, message.itemCount) > MAX_CONTAINERS)
+      throw new Refusal("tooManyContainers", { most: MAX_CONTAINERS });
     yield end / body.length;
   }
 

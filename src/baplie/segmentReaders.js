@@ -15,7 +15,7 @@ function readDate(digits, format) {
  * Most segments of a large plan say nothing about stowage, so each reader splits its segment only if it must.
  */
 export function createSegmentReaders({ component, element }) {
-  const message = { vessel: "", version: "", madeAt: null, port: "", cells: [], units: [] };
+  const message = { vessel: "", version: "", madeAt: null, port: "", cells: [], units: [], itemCount: 0 };
   const sizeTypes = new Map();
   let cell = null;
   let unit = null;
@@ -62,6 +62,7 @@ export function createSegmentReaders({ component, element }) {
       if (!unit) openUnit("", "", false);
       item = readDgs(fieldsOf(segment), message.version.startsWith("3"));
       (unit.items ??= []).push(item);
+      message.itemCount++;
     },
     FTX(segment) {
       if (item) readItemText(item, fieldsOf(segment));

@@ -11,6 +11,8 @@ const POSITIONS = new Map(
 /** "1" to "4", "X" (see the entry) or "*" (see the Class 1 groups). */
 export const tableCell = (a, b) => table.cells[POSITIONS.get(a)][POSITIONS.get(b)];
 
+export const headingCell = (a, b) => tableCell(a.split("/")[0], b.split("/")[0]);
+
 /** "-" (free), "X" (here: forbidden together) or the number of a note. */
 export const explosivesCell = (a, b) => explosives.cells[explosives.groups.indexOf(a)][explosives.groups.indexOf(b)];
 

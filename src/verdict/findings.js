@@ -24,7 +24,12 @@ function pairFinding({ companyRules, marks }, a, b) {
   const pair = pairReasons(companyRules, a, b, true);
   if (!pair) return null;
   const keys = [a.container.key, b.container.key];
-  return { id: `${keys[0]}|${keys[1]}`, units: [a, b], reasons: withMarks(pair.reasons, keys, marks), company: pair.company };
+  return {
+    id: `${keys[0]}|${keys[1]}`,
+    units: [a, b],
+    reasons: withMarks(pair.reasons, keys, marks),
+    company: pair.company,
+  };
 }
 
 /** Adds the `fresh` units to the `settled` ones one at a time, checking each against those near it. */

@@ -58,3 +58,9 @@ export const looksByContainer = oncePer((survey) => {
   }
   return looks;
 });
+
+/** The one reason to give for a verdict: a broken fact, then a company rule, then an open doubt. */
+export function leadingReason({ reasons, company }) {
+  const [worst] = worstFirst(reasons.filter((reason) => !reason.checked));
+  return worst && !worst.doubt ? worst : (company[0] ?? worst);
+}

@@ -55,13 +55,29 @@ export function pairReasons(companyRules, unit, other, brief = false) {
       const overall = overallDoubt(own, theirs);
       for (let at = 0; at < asked.length; at++) {
         const { need, doubt, reversed } = asked[at];
-        if (broken[need]) add(asked[at], overall ? doubtUnder(overall, doubt) : doubt, own, theirs, reversed === (first === own.kind) ? theirs : own);
+        if (broken[need])
+          add(
+            asked[at],
+            overall ? doubtUnder(overall, doubt) : doubt,
+            own,
+            theirs,
+            reversed === (first === own.kind) ? theirs : own,
+          );
       }
       for (let at = 0; at < rules.length; at++) {
         const need = rules[at].minLevel;
         if (!broken[need]) continue;
         const regulatoryLevel = levelOf(requirementsBetween(own, theirs));
-        company.push({ ruleId: "company", need, rule: rules[at], own, other: theirs, regulatoryLevel, units, ways: broken[need].ways });
+        company.push({
+          ruleId: "company",
+          need,
+          rule: rules[at],
+          own,
+          other: theirs,
+          regulatoryLevel,
+          units,
+          ways: broken[need].ways,
+        });
       }
     }
   }
@@ -70,7 +86,14 @@ export function pairReasons(companyRules, unit, other, brief = false) {
     if (!(cargo === unit ? other : unit).load.reefer) continue;
     for (const holder of cargo.load.substances) {
       for (const need of runningReefer.needs(holder)) {
-        if (broken[need]) add({ rule: runningReefer, need }, "reefer", cargo === unit ? holder : null, cargo === unit ? null : holder, holder);
+        if (broken[need])
+          add(
+            { rule: runningReefer, need },
+            "reefer",
+            cargo === unit ? holder : null,
+            cargo === unit ? null : holder,
+            holder,
+          );
       }
     }
   }

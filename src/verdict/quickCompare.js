@@ -33,7 +33,7 @@ export function quickCompare(first, second) {
   return {
     level,
     otherShip,
-    classUnknown: substances.some(({ traits }) => traits.unknownClass),
+
     requirements,
     distances: apart ? distancesFor(level, asks("twoRowsOnDeck")) : null,
   };

@@ -26,10 +26,13 @@ export const isSameSubstance = (a, b) => a.identity !== null && a.identity === b
 /** The doubt that covers everything between two substances, or null. */
 export function overallDoubt(a, b) {
   if (a.wronglyMarked || b.wronglyMarked) return "quantity";
-  return (a.unNo === b.unNo && isSameSubstance(a, b)) || (a.family !== null && a.family === b.family) ? "sameSubstance" : null;
+  return (a.unNo === b.unNo && isSameSubstance(a, b)) || (a.family !== null && a.family === b.family)
+    ? "sameSubstance"
+    : null;
 }
 
-export const doubtUnder = (overall, doubt) => (overall === "quantity" ? firstDoubt(doubt, overall) : (doubt ?? overall));
+export const doubtUnder = (overall, doubt) =>
+  overall === "quantity" ? firstDoubt(doubt, overall) : (doubt ?? overall);
 
 /** `holder` is the substance that carries the code, or lacks the data. */
 export const toRequirement = ({ rule, need, values }, doubt, own, other, holder) => ({

@@ -1,3 +1,5 @@
+import { colourOf } from "./doubts";
+
 // Shades combine by OR: red holds amber's bit, so a doubt never softens it.
 export const GREEN = 0;
 export const AMBER = 1;
@@ -17,6 +19,10 @@ export const lookOfShade = (shade) =>
 
 export const lookOfVerdict = ({ level, company }) =>
   lookOfShade(SHADE_OF_COLOUR[level] | (company.length ? COMPANY_FAILS : 0));
+
+export const lookOfReason = (reason) => (reason.ruleId === "company" ? "company" : colourOf([reason]));
+
+export const isNotAllowed = (look) => look === "red" || look === "company";
 
 /** `stacks[shade][block]` has a bit for each stack painted that shade, from port. `tiers` lists what covers one tier only. */
 export function createCanvas(ship) {
@@ -40,7 +46,7 @@ export function stacksWithin(block, x, reach) {
 /** Neighbouring stacks are neighbouring slot numbers, so each run of bits is one fill. */
 function fillStacks(slots, block, stacks, shade) {
   const height = block.tiers.length;
-  for (let left = stacks & (ALL_STACKS >>> (32 - block.rows.length)); left !== 0; ) {
+  for (let left = stacks & (ALL_STACKS >>> (32 - block.rows.length)); left !== 0;) {
     const end = 32 - Math.clz32(left);
     const first = end - Math.clz32(~(left << (32 - end)));
     slots.fill(shade, block.firstSlot + first * height, block.firstSlot + end * height);

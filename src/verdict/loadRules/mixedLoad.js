@@ -3,7 +3,8 @@ import { unknownNeighbour } from "../pairRules/unknownNeighbour";
 import { isSameSubstance, requirementsBetween } from "../requirements";
 
 // Missing data is already a finding of its own.
-const partsThem = ({ need, values, ruleId }) => !values?.crossed && need !== "twoRowsOnDeck" && ruleId !== unknownNeighbour.id;
+const partsThem = ({ need, values, ruleId }) =>
+  !values?.crossed && need !== "twoRowsOnDeck" && ruleId !== unknownNeighbour.id;
 
 // Goods that need any segregation may not share a container.
 export const mixedLoad = {

@@ -13,7 +13,9 @@ export const compatibilityGroups = {
         if (!"X123?".includes(cell)) continue;
         const forbidden = cell === "X" || (cell === "1" && (own.fireworks || other.fireworks));
         const open = cell === "?" ? "class" : "explosiveNote";
-        ask(2, firstDoubt(firstDoubt(a.doubt, b.doubt), !forbidden && open), { groups: [a.letter ?? "?", b.letter ?? "?"] });
+        ask(2, firstDoubt(firstDoubt(a.doubt, b.doubt), !forbidden && open), {
+          groups: [a.letter ?? "?", b.letter ?? "?"],
+        });
       }
     }
   },

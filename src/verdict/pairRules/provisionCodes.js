@@ -4,7 +4,8 @@ import { firstDoubt, surest } from "../doubts";
 function hazardMatch(hazard, { exceptGroups, need }) {
   const match = { class: hazard.division, doubt: hazard.doubt };
   // Code 18 spares 1.4S, so a missing letter matters to it only in division 1.4.
-  const mayBeSpared = exceptGroups && isExplosive(hazard.division) && (need !== "otherShip" || hazard.division === "1.4");
+  const mayBeSpared =
+    exceptGroups && isExplosive(hazard.division) && (need !== "otherShip" || hazard.division === "1.4");
   if (!mayBeSpared || hazard.subsidiary) return [match];
   if (!hazard.letter) return [{ ...match, doubt: "class" }];
   return exceptGroups.includes(hazard.letter) ? [] : [match];
@@ -12,7 +13,8 @@ function hazardMatch(hazard, { exceptGroups, need }) {
 
 function surestMatch(provision, { classes, sgg, unNos }, { targets, groups, namedAs }) {
   const found = [];
-  if (classes.length) for (const hazard of targets) if (classes.includes(hazard.division)) found.push(...hazardMatch(hazard, provision));
+  if (classes.length)
+    for (const hazard of targets) if (classes.includes(hazard.division)) found.push(...hazardMatch(hazard, provision));
   if (groups.length) for (const { name, doubt } of groups) if (sgg.includes(name)) found.push({ group: name, doubt });
   if (namedAs && unNos.includes(namedAs)) found.push({ unNo: namedAs, doubt: null });
   return found.length ? surest(found) : null;

@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button, EmptyState, Text } from "@/src/components/ui";
+import { useSelect } from "@/src/hooks/usePlan";
+
+/** The stores live outside React, so a failed screen loses nothing. */
+export function CrashScreen({ error, resetErrorBoundary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const select = useSelect();
+  const restart = () => {
+    select(null);
+    navigation.navigate("Tabs", { screen: "Plan" }, { pop: true });
+    resetErrorBoundary();
+  };
+  return (
+    <View style={styles.page}>
+      <EmptyState icon="warning-outline" text={t("error.crashed")}>
+        <Text kind="small" centred>
+          {error.message}
+        </Text>
+        <Button kind="primary" label={t("error.restart")} onPress={restart} />
+      </EmptyState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, justifyContent: "center" } });

@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { Direction, Text } from "@/src/components/ui";
+import { LookBadge } from "@/src/components/verdict/LookBadge";
+import { useSession } from "@/src/hooks/useApp";
+import { useHoverLook } from "@/src/hooks/useSlotVerdict";
+import { wordNumber } from "@/src/i18n/wordCargo";
+import { corner, space } from "@/src/theme/tokens";
+import { themed } from "@/src/theme/usePalette";
+import { formatSlot } from "@/src/vessel/slot";
+
+const WIDTH = 148;
+const ABOVE_FINGER = 104;
+
+/** Rides above the finger, with the slot under it and that slot's verdict. */
+export function DragLabel({ scene, drag: { fingerX, fingerY } }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const dragging = useSession((state) => state.dragging);
+  const { slot, look } = useHoverLook(scene);
+  const position = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: Math.max(0, Math.min(width - WIDTH, fingerX.get() - WIDTH / 2)) },
+      { translateY: Math.max(0, fingerY.get() - ABOVE_FINGER) },
+    ],
+  }));
+  if (!dragging || !scene.selected) return null;
+  return (
+    <Direction fixed style={styles.layer}>
+      <Animated.View style={[styles.label, position]} testID="drag-label">
+        <Text kind={slot ? "figure" : "mono"}>{slot ? formatSlot(slot) : wordNumber(t, scene.selected)}</Text>
+        {look && <LookBadge look={look} />}
+      </Animated.View>
+    </Direction>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    layer: { position: "absolute", inset: 0, pointerEvents: "none", overflow: "hidden" },
+    label: {
+      width: WIDTH,
+      alignItems: "center",
+      padding: space.xs,
+      borderRadius: corner.md,
+      borderWidth: 2,
+      borderColor: palette.ink,
+      backgroundColor: palette.card,
+    },
+  }),
+);

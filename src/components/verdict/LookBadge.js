@@ -1,0 +1,7 @@
+import { useTranslation } from "react-i18next";
+import { Badge } from "@/src/components/ui";
+
+export function LookBadge({ look, ...props }) {
+  const { t } = useTranslation();
+  return <Badge tone={look} label={t(`look.${look}`)} {...props} />;
+}

@@ -1,0 +1,71 @@
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+export const corner = { sm: 4, md: 8, lg: 12, xl: 16 };
+
+export const TOUCH = 48;
+export const TAB_BAR = 64;
+export const COLUMN_WIDTH = 720;
+
+export const PALETTES = {
+  day: {
+    dark: false,
+    page: "#F8F9FA",
+    card: "#FFFFFF",
+    inset: "#F1F3F5",
+    border: "#E5E7EB",
+    outline: "#C4C9D1",
+    ink: "#0A0A0A",
+    onInk: "#FFFFFF",
+    secondary: "#4B5563",
+    muted: "#6B6F78",
+    accent: "#0033A0",
+    scrim: "rgba(10, 10, 10, 0.45)",
+    green: "#0B7E58",
+    amber: "#9A6307",
+    red: "#CA3A3A",
+    company: "#6B2FB3",
+    fills: {
+      green: "#ECFDF5",
+      amber: "#FFFBEB",
+      red: "#FEF2F2",
+      company: "#F5F0FD",
+      accent: "#EFF4FF",
+      secondary: "#F1F3F5",
+    },
+    slots: { green: "#5FE3B0", amber: "#E89400", red: "#C0141C", company: "#6B2FB3" },
+    slotMarks: { green: "#06402C", amber: "#241700", red: "#FFFFFF", company: "#FFFFFF" },
+    violationBorder: "#3F0306",
+    cargo: "#D5D9DF",
+    cargoMark: "#7C838F",
+  },
+  night: {
+    dark: true,
+    page: "#0A0B0D",
+    card: "#14161A",
+    inset: "#1D2026",
+    border: "#2A2E36",
+    outline: "#454B56",
+    ink: "#E9EBEE",
+    onInk: "#0A0B0D",
+    secondary: "#B2B8C2",
+    muted: "#9198A4",
+    accent: "#8FB0FF",
+    scrim: "rgba(0, 0, 0, 0.7)",
+    green: "#5FD3A8",
+    amber: "#EDB445",
+    red: "#FF9590",
+    company: "#C9A8FF",
+    fills: {
+      green: "#0C231D",
+      amber: "#271E09",
+      red: "#2C1314",
+      company: "#20162F",
+      accent: "#111B33",
+      secondary: "#1D2026",
+    },
+    slots: { green: "#0B4F4A", amber: "#A06F00", red: "#FF9590", company: "#C9A8FF" },
+    slotMarks: { green: "#8CF0CE", amber: "#FFFFFF", red: "#3F0306", company: "#20162F" },
+    violationBorder: "#E0242C",
+    cargo: "#343943",
+    cargoMark: "#858C99",
+  },
+};
