@@ -1,4 +1,4 @@
-const { name, version, orientation, userInterfaceStyle } = require("../app.json").expo;
+const { name, version, orientation, userInterfaceStyle } = require("../app.config");
 
 module.exports = {
   name,

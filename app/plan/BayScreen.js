@@ -17,8 +17,10 @@ import { useLandscape, useMeasured } from "@/src/hooks/useLayout";
 import { useSelect } from "@/src/hooks/usePlan";
 import { useSlotTap } from "@/src/hooks/useSlotTap";
 import { joined, wordBay, wordHoldOf } from "@/src/i18n/wordCargo";
-import { space } from "@/src/theme/tokens";
+import { TOUCH, space } from "@/src/theme/tokens";
 import { sizeOfBay } from "@/src/vessel/slot";
+
+const SIDE_WIDTH = 240;
 
 export function BayScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -70,6 +72,7 @@ export function BayScreen({ navigation, route }) {
         overline={joined(`${sizeOfBay(frame.bay)}'`, wordHoldOf(t, scene.survey.plan.vessel, frame.bay))}
         title={wordBay(t, frame.bay)}
         actions={actions}
+        toastStyle={[styles.overReadout, landscape && styles.atSide]}
         footer={
           !landscape && (
             <Inline gap="none">
@@ -112,4 +115,10 @@ export function BayScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, side: { width: 240, paddingEnd: space.sm } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  side: { width: SIDE_WIDTH, paddingEnd: space.sm },
+  // A toast must not cover slots.
+  overReadout: { top: TOUCH + space.sm, bottom: "auto" },
+  atSide: { start: "auto", end: space.sm, width: SIDE_WIDTH - space.sm },
+});

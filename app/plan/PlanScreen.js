@@ -1,14 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { GeneralPlan } from "@/src/components/plan/GeneralPlan";
 import { NoPlan } from "@/src/components/plan/NoPlan";
+import { PlanStatus } from "@/src/components/plan/PlanStatus";
 import { UndoButton } from "@/src/components/plan/UndoButton";
 import { IconButton, Screen } from "@/src/components/ui";
+import { useLandscape } from "@/src/hooks/useLayout";
 import { usePlan } from "@/src/hooks/usePlan";
 import { joined, wordVesselName } from "@/src/i18n/wordCargo";
 
 export function PlanScreen({ navigation }) {
   const { t } = useTranslation();
   const plan = usePlan();
+  const landscape = useLandscape();
   if (!plan) {
     return (
       <Screen tab overline="Stowlight" title={t("tab.Plan")}>
@@ -18,6 +21,7 @@ export function PlanScreen({ navigation }) {
   }
   const actions = (
     <>
+      {landscape && <PlanStatus inHeader />}
       <UndoButton />
       <IconButton
         kind="primary"

@@ -1,6 +1,6 @@
 import { distinct, oncePer } from "@/src/lib/collections";
 import { formatSlot } from "@/src/vessel/slot";
-import { cellOf } from "./container";
+import { cellOf, isPlaced } from "./container";
 import { entriesOf } from "./entry";
 import { reconcile } from "./reconcile";
 import { declaredClass, nameOf } from "./tableRows";
@@ -10,7 +10,7 @@ export const RECONCILIATION_FILTERS = ["unplaced", "duplicates", "ghosts"];
 const SHORTEST_NUMBER_SEARCH = 5;
 
 const CONTAINERS = {
-  all: (plan) => plan.containers.filter((container) => container.isDg),
+  all: (plan) => plan.containers.filter((container) => container.isDg).sort((a, b) => isPlaced(a) - isPlaced(b)),
   unplaced: (plan) => reconcile(plan).unplaced,
   duplicates: (plan) => distinct(reconcile(plan).duplicates.flatMap((clash) => clash.containers)),
   ghosts: (plan) => reconcile(plan).ghosts,

@@ -15,13 +15,19 @@ const emptySlots = oncePer((survey) => {
   return (block) => {
     if (!byBlock[block.index]) {
       const empty = (byBlock[block.index] = []);
-      eachCell(survey, block, null, (column, height, occupant, slot) => occupant || empty.push(slot));
+      let stackStart = 0;
+      eachCell(survey, block, null, (column, height, occupant, slot) => {
+        if (height === 0) stackStart = empty.length;
+        // A gap under cargo is no room: it is mostly the curve of the hull.
+        if (occupant) empty.length = stackStart;
+        else empty.push(slot);
+      });
     }
     return byBlock[block.index];
   };
 });
 
-/** How many empty slots of each look these blocks have for the container in hand. */
+/** How many empty slots of each look, with nothing above them, these blocks have for the container in hand. */
 export function roomIn({ survey, shades, selected }, blocks) {
   const room = noRoom();
   for (const block of blocks) {

@@ -30,7 +30,8 @@ export function drawBay({ survey, shades, selected }, frame, cellWidth, cellHeig
   }
 
   function drawDangerous(container) {
-    const look = isPlaced(container) ? (looks.get(container.key) ?? "plain") : "plain";
+    // With a container in hand, colour speaks only of where it may go.
+    const look = (isPlaced(container) && !selected && looks.get(container.key)) || "plain";
     add(isPlaced(container) ? "dangerous" : "reserved", "box");
     if (isAftHalf(container, frame.bay)) add("dangerousMark", "aftHalf");
     add(`${look}Diamond`, "diamond");

@@ -15,6 +15,7 @@ export function useDrag(viewport) {
   const place = usePlacing();
   const fingerX = useSharedValue(0);
   const fingerY = useSharedValue(0);
+  const gridTop = useSharedValue(0);
   const grid = useRef(null);
   const carried = useRef(null);
 
@@ -33,12 +34,16 @@ export function useDrag(viewport) {
   return {
     fingerX,
     fingerY,
+    gridTop,
     move,
     attachGrid: (view) => void (grid.current = view),
     isCarrying: () => carried.current !== null,
     begin(container, event) {
       const carrying = (carried.current = { container });
-      grid.current.measureInWindow((x, y) => (carrying.origin = { x, y }));
+      grid.current.measureInWindow((x, y) => {
+        carrying.origin = { x, y };
+        gridTop.set(y);
+      });
       saveQueue.hold(true);
       move(event);
       session.store.setState({ selectedKey: container.key, dragging: true, toast: null });

@@ -30,10 +30,16 @@ export function wordSource(t, { ruleId, source }) {
 
 export const wordMark = (t, mark) => joined(t("mark.checkedAt", { time: wordTime(mark.at) }), mark.note);
 
+/** An X or missing data borrows a level's distance but is not that level, so it goes by its own name. */
+function wordAsked(t, { ruleId, need, values, doubt }) {
+  if (values?.crossed) return t("doubt.x.title");
+  return ruleId === "unknownNeighbour" ? t(`doubt.${doubt}.title`) : wordNeed(t, need);
+}
+
 function wordPair(t, reason) {
   const [, neighbour] = reason.units;
   const goods = reason.other ? wordGoods(t, reason.other) : t("container.reefer");
-  const opening = t("reason.pair", { need: wordNeed(t, reason.need), goods, slot: formatSlot(neighbour.slot) });
+  const opening = t("reason.pair", { need: wordAsked(t, reason), goods, slot: formatSlot(neighbour.slot) });
   return {
     text: `${opening} ${wordShortfall(t, reason.ways, distanceBetween(...reason.units))}`,
     detail: wordBasis(t, reason),
@@ -57,7 +63,7 @@ export function wordReason(t, reason) {
       ? wordPair(t, reason)
       : kind
         ? wordOwn(t, reason)
-        : { text: wordNeed(t, reason.need), detail: wordBasis(t, reason) }),
+        : { text: wordAsked(t, reason), detail: wordBasis(t, reason) }),
     source: wordSource(t, reason),
     doubt: doubt && t(`doubt.${doubt}.fix`),
     mark: checked && wordMark(t, checked),

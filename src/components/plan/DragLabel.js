@@ -9,12 +9,14 @@ import { wordNumber } from "@/src/i18n/wordCargo";
 import { corner, space } from "@/src/theme/tokens";
 import { themed } from "@/src/theme/usePalette";
 import { formatSlot } from "@/src/vessel/slot";
+import { ROW_SCALE } from "./Scale";
 
 const WIDTH = 148;
 const ABOVE_FINGER = 104;
+const ABOVE_READOUT = 140;
 
 /** Rides above the finger, with the slot under it and that slot's verdict. */
-export function DragLabel({ scene, drag: { fingerX, fingerY } }) {
+export function DragLabel({ scene, drag: { fingerX, fingerY, gridTop } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
@@ -23,7 +25,15 @@ export function DragLabel({ scene, drag: { fingerX, fingerY } }) {
   const position = useAnimatedStyle(() => ({
     transform: [
       { translateX: Math.max(0, Math.min(width - WIDTH, fingerX.get() - WIDTH / 2)) },
-      { translateY: Math.max(0, fingerY.get() - ABOVE_FINGER) },
+      // Over the top tiers it hops above the readout, which holds the reason.
+      {
+        translateY: Math.max(
+          0,
+          fingerY.get() - ABOVE_FINGER < gridTop.get() - ROW_SCALE
+            ? gridTop.get() - ABOVE_READOUT
+            : fingerY.get() - ABOVE_FINGER,
+        ),
+      },
     ],
   }));
   if (!dragging || !scene.selected) return null;

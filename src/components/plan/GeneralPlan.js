@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { Card, Direction, LongList } from "@/src/components/ui";
+import { Direction, LongList } from "@/src/components/ui";
 import { sectionTotals, stackLook } from "@/src/drawing/bayTotals";
 import { planLayout } from "@/src/drawing/planLayout";
 import { useLandscape, useMeasured } from "@/src/hooks/useLayout";
 import { useScene } from "@/src/hooks/usePlan";
 import { space } from "@/src/theme/tokens";
-import { InHand } from "./InHand";
-import { PlanSummary } from "./PlanSummary";
+import { PlanLinks } from "./PlanLinks";
+import { PlanStatus } from "./PlanStatus";
 import { PlanTasks } from "./PlanTasks";
 import { SectionPlan } from "./SectionPlan";
 import { SectionRow } from "./SectionRow";
@@ -23,7 +23,6 @@ export function GeneralPlan({ onOpen }) {
 
   const header = (
     <Direction style={styles.header}>
-      {!selected && <PlanSummary survey={survey} />}
       {!landscape && (
         <ShipStrip
           vessel={survey.plan.vessel}
@@ -32,18 +31,18 @@ export function GeneralPlan({ onOpen }) {
         />
       )}
       {!selected && <PlanTasks survey={survey} />}
+      {!selected && !landscape && <PlanLinks />}
+    </Direction>
+  );
+  const footer = landscape && (
+    <Direction style={styles.footer}>
+      <PlanLinks />
     </Direction>
   );
 
   return (
     <View style={styles.fill} onLayout={onLayout}>
-      {selected && (
-        <View style={styles.inHand}>
-          <Card>
-            <InHand scene={scene} blocks={survey.ship.blocks} />
-          </Card>
-        </View>
-      )}
+      {!landscape && <PlanStatus />}
       {size && (
         <Direction fixed={landscape} style={styles.fill}>
           <LongList
@@ -53,6 +52,7 @@ export function GeneralPlan({ onOpen }) {
             items={sectionTotals(survey)}
             keyOf={({ bay }) => bay}
             header={header}
+            ListFooterComponent={footer || null}
             render={(section) => <Section scene={scene} section={section} layout={layout} onOpen={onOpen} />}
           />
         </Direction>
@@ -61,8 +61,4 @@ export function GeneralPlan({ onOpen }) {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  header: { gap: space.sm },
-  inHand: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 }, header: { gap: space.sm }, footer: { padding: space.xs } });

@@ -5,7 +5,7 @@ import { reconcile } from "@/src/cargo/reconcile";
 import { CountTile, Inline } from "@/src/components/ui";
 import { groupFindings } from "@/src/verdict/groupFindings";
 
-export function PlanSummary({ survey }) {
+export function PlanSummary({ survey, wrap }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { counts } = groupFindings(survey);
@@ -21,7 +21,7 @@ export function PlanSummary({ survey }) {
     />
   );
   return (
-    <Inline wrap align="stretch">
+    <Inline wrap={wrap} align="stretch">
       {tile("red")}
       {tile("amber")}
       <CountTile

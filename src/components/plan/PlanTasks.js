@@ -1,54 +1,37 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { reconcile } from "@/src/cargo/reconcile";
-import { Button, Inline, ListRow } from "@/src/components/ui";
-import { usePro } from "@/src/hooks/usePro";
+import { Inline, ListRow } from "@/src/components/ui";
 import { sggQuestions } from "@/src/verdict/questions";
 
-/** What stands between this plan and a green slot, in the order to do it, and the plan's other pages. */
+/** What stands between this plan and a green slot, in the order to do it. */
 export function PlanTasks({ survey }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { pro, gate } = usePro();
   const unchecked = reconcile(survey.plan).unchecked.length;
   const blank = sggQuestions(survey).filter((question) => !question.sgg).length;
+  const tasks = [
+    unchecked > 0 && [
+      "unchecked",
+      "alert-circle",
+      t("home.unchecked", { n: unchecked }),
+      "DgList",
+      { filter: "unplaced" },
+    ],
+    !survey.plan.vessel.confirmed && ["layout", "boat-outline", t("home.confirmLayout"), "Vessel"],
+    blank > 0 && ["sgg", "flask-outline", t("home.answerSgg", { n: blank }), "Sgg"],
+  ].filter(Boolean);
+  if (tasks.length === 0) return null;
   return (
-    <>
-      {unchecked > 0 && (
-        <ListRow
-          icon="alert-circle"
-          title={t("home.unchecked", { n: unchecked })}
-          onPress={() => navigate("DgList", { filter: "unplaced" })}
-          testID="task-unchecked"
-        />
-      )}
-      {!survey.plan.vessel.confirmed && (
-        <ListRow
-          icon="boat-outline"
-          title={t("home.confirmLayout")}
-          onPress={() => navigate("Vessel")}
-          testID="task-layout"
-        />
-      )}
-      {blank > 0 && (
-        <ListRow
-          icon="flask-outline"
-          title={t("home.answerSgg", { n: blank })}
-          onPress={() => navigate("Sgg")}
-          testID="task-sgg"
-        />
-      )}
-      <Inline wrap>
-        {blank === 0 && <Button grow label="SGG" onPress={() => navigate("Sgg")} />}
-        <Button grow icon="document-text-outline" label="DoC" onPress={() => navigate("Doc")} />
-        <Button
-          grow
-          icon={pro ? "share-outline" : "lock-closed"}
-          label={t("report.export")}
-          onPress={() => gate(() => navigate("Export"))}
-          testID="export"
-        />
-      </Inline>
-    </>
+    <Inline wrap>
+      {tasks.map(([name, icon, title, screen, params]) => (
+        <View key={name} style={styles.task}>
+          <ListRow icon={icon} title={title} onPress={() => navigate(screen, params)} testID={`task-${name}`} />
+        </View>
+      ))}
+    </Inline>
   );
 }
+
+const styles = StyleSheet.create({ task: { flexGrow: 1, flexShrink: 1, flexBasis: 280 } });

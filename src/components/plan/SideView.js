@@ -1,6 +1,7 @@
 import Svg, { G, Path, Rect, Text as SvgText } from "react-native-svg";
+import { cellShapes } from "@/src/drawing/cellShapes";
 import { FONTS } from "@/src/theme/fonts";
-import { COVER_DASHES } from "@/src/theme/planLayers";
+import { COVER_DASHES, planLayers } from "@/src/theme/planLayers";
 import { usePalette } from "@/src/theme/usePalette";
 import { twoDigits } from "@/src/vessel/slot";
 
@@ -14,12 +15,20 @@ export function SideView({ frame: { columns, structures, width: length }, width,
   const keel = height - SCALE_HEIGHT;
   const deck = keel * 0.56;
   const gap = Math.min(5, unit * 0.12);
+  const layers = planLayers(palette, unit);
   const labelEvery = Math.ceil(LABEL_WIDTH / unit);
-  const stack = (column, level) => ({
-    x: column.left * unit + gap,
-    width: unit - 2 * gap,
-    fill: palette.slots[lookOf?.(column, level)] ?? palette.cargo,
-  });
+  const stackWidth = unit - 2 * gap;
+
+  function stack(column, level, y, stackHeight) {
+    const look = lookOf?.(column, level);
+    const x = column.left * unit + gap;
+    return (
+      <>
+        <Rect x={x} y={y} width={stackWidth} height={stackHeight} fill={palette.slots[look] ?? palette.cargo} />
+        {look && <Path d={`M${x} ${y}${cellShapes(stackWidth, stackHeight)[look]}`} {...layers[`${look}Mark`]} />}
+      </>
+    );
+  }
 
   return (
     <Svg width={width} height={height} aria-hidden>
@@ -47,15 +56,15 @@ export function SideView({ frame: { columns, structures, width: length }, width,
       })}
       {columns.map((column, at) => {
         const [deckHeight, holdHeight] = [column.deckShare * (deck - 14), column.holdShare * (keel - deck - 7)];
-        const { x, width: across } = stack(column, "deck");
+
         const bulkhead = at > 0 && columns[at - 1].hold !== column.hold;
         return (
           <G key={column.bay}>
-            <Rect {...stack(column, "deck")} y={deck - 5 - deckHeight} height={deckHeight} />
-            {column.hold && <Rect {...stack(column, "hold")} y={deck + 3} height={holdHeight} />}
+            {stack(column, "deck", deck - 5 - deckHeight, deckHeight)}
+            {column.hold && stack(column, "hold", deck + 3, holdHeight)}
             {column.hold && column.hold.covers !== "none" && (
               <Path
-                d={`M${x} ${deck - 2}h${across}`}
+                d={`M${column.left * unit + gap} ${deck - 2}h${stackWidth}`}
                 stroke={palette.ink}
                 strokeWidth={2.5}
                 strokeDasharray={COVER_DASHES[column.hold.covers]}

@@ -9,7 +9,7 @@ import { StorageBanner } from "./StorageBanner";
 import { Toast } from "./Toast";
 
 /** A `tab` has no way back. `fixed` content scrolls by itself, and `wide` content fills a tablet. */
-export function Screen({ tab, fixed, wide, footer, children, ...header }) {
+export function Screen({ tab, fixed, wide, footer, toastStyle, children, ...header }) {
   const styles = useStyles();
   const focused = useIsFocused();
   return (
@@ -25,7 +25,7 @@ export function Screen({ tab, fixed, wide, footer, children, ...header }) {
               {children}
             </ScrollView>
           )}
-          {focused && <Toast />}
+          {focused && <Toast style={toastStyle} />}
         </View>
         {footer && (
           <Stack gap="sm" style={styles.footer}>

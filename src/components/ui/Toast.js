@@ -8,7 +8,7 @@ import { Inline } from "./Inline";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-export function Toast() {
+export function Toast({ style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { toast, dismiss } = useToast();
@@ -18,7 +18,7 @@ export function Toast() {
     toast.undo();
   };
   return (
-    <Inline gap="none" style={styles.toast} role="status" testID="toast">
+    <Inline gap="none" style={[styles.toast, style]} role="status" testID="toast">
       <Touchable style={styles.message} onPress={dismiss}>
         <Text kind="strong">{toast.text}</Text>
       </Touchable>
