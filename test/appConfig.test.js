@@ -1,0 +1,49 @@
+import { createRequire } from "node:module";
+import { expect, test } from "vitest";
+
+const require = createRequire(import.meta.url);
+const { getConfig } = require("expo/config");
+const { compileModsAsync } = require("expo/config-plugins");
+
+const projectRoot = process.cwd();
+const withPlugins = () => getConfig(projectRoot, { isModdedConfig: true }).exp;
+const resolved = await compileModsAsync(withPlugins(), {
+  projectRoot,
+  introspect: true,
+  platforms: ["ios", "android"],
+  assertMissingModProviders: false,
+});
+const { manifest } = resolved._internal.modResults.android.manifest;
+
+const namesOf = (elements, removed) =>
+  elements
+    .filter(({ $ }) => ($["tools:node"] === "remove") === removed)
+    .map(({ $ }) => $["android:name"].split(".").at(-1))
+    .sort();
+
+test("Android has no network, no backup and no usage metrics", () => {
+  const [application] = manifest.application;
+  expect(namesOf(manifest["uses-permission"], true)).toEqual(expect.arrayContaining(["INTERNET", "RECORD_AUDIO"]));
+  expect(application.$["android:allowBackup"]).toBe("false");
+  expect(namesOf(application.service, true)).toEqual(["JobInfoSchedulerService", "TransportBackendDiscovery"]);
+});
+
+test("the app asks only for what it uses", () => {
+  // Before Android 10 the picker needs storage to take a photo.
+  expect(namesOf(manifest["uses-permission"], false)).toEqual(["CAMERA", "VIBRATE", "WRITE_EXTERNAL_STORAGE"]);
+  const texts = Object.entries(resolved.ios.infoPlist).filter(([key]) => key.endsWith("UsageDescription"));
+  expect(Object.fromEntries(texts)).toEqual({
+    NSCameraUsageDescription: expect.stringMatching(/^Stowlight/),
+    NSPhotoLibraryUsageDescription: expect.stringMatching(/^Stowlight/),
+  });
+});
+
+test("iOS leaves the document folder out of its backup", async () => {
+  const config = withPlugins();
+  const { modResults } = await config.mods.ios.appDelegate({
+    ...config,
+    modRequest: {},
+    modResults: { contents: "    let delegate = ReactNativeDelegate()" },
+  });
+  expect(modResults.contents).toMatch(/isExcludedFromBackup = true[^]*let delegate/);
+});
