@@ -52,7 +52,7 @@ export function BayScreen({ navigation, route }) {
     </>
   );
   const strip = <BayStrip scene={scene} current={frame.bay} onChoose={showBay} />;
-  const readout = <Readout scene={scene} frame={frame} focus={focus} tall={landscape} />;
+  const readout = <Readout scene={scene} frame={frame} focus={focus} tall={landscape} onOpen={tap} />;
   const tray = <Tray scene={scene} drag={drag} upright={landscape} onAdd={() => navigation.navigate("Entry", {})} />;
 
   const pickUp = (container) => {

@@ -1,28 +1,36 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Text } from "@/src/components/ui";
+import { Icon, Text, Touchable } from "@/src/components/ui";
 import { useHoverVerdict } from "@/src/hooks/useSlotVerdict";
 import { wordReason } from "@/src/i18n/wordReason";
-import { space } from "@/src/theme/tokens";
+import { TOUCH, space } from "@/src/theme/tokens";
 import { themed } from "@/src/theme/usePalette";
 import { leadingReason } from "@/src/verdict/groupFindings";
 import { lookOfReason } from "@/src/verdict/shading";
 import { InHand } from "./InHand";
 
 /** Says why for the slot under the finger or the finding in focus. Its height is fixed, so the grid never shifts under a drag. */
-export function Readout({ scene, frame, focus, tall }) {
+export function Readout({ scene, frame, focus, tall, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { verdict, obstacle } = useHoverVerdict(scene);
   const reason = verdict ? leadingReason(verdict) : focus?.reason;
 
   function content() {
-    if (reason)
+    const why = reason && (
+      <Text kind="label" tone={lookOfReason(reason)} grow={Boolean(focus)}>
+        {wordReason(t, reason).text}
+      </Text>
+    );
+    if (why && focus) {
       return (
-        <Text kind="label" tone={lookOfReason(reason)}>
-          {wordReason(t, reason).text}
-        </Text>
+        <Touchable style={styles.finding} onPress={() => onOpen(focus.cells[0])} testID="open-finding">
+          {why}
+          <Icon name="chevron-forward" tone="muted" />
+        </Touchable>
       );
+    }
+    if (why) return why;
     if (verdict)
       return (
         <Text kind="label" tone="green">
@@ -52,6 +60,7 @@ const useStyles = themed((palette) =>
       borderColor: palette.border,
     },
     tall: { height: 92 },
+    finding: { minHeight: TOUCH, flexDirection: "row", alignItems: "center", gap: space.xs },
     content: { flexGrow: 1, justifyContent: "center", paddingStart: space.lg, paddingEnd: space.xs },
   }),
 );
