@@ -1,18 +1,8 @@
-import { createRequire } from "node:module";
+import { execSync } from "node:child_process";
 import { expect, test } from "vitest";
+import withoutCloudBackup from "@/plugins/withoutCloudBackup";
 
-const require = createRequire(import.meta.url);
-const { getConfig } = require("expo/config");
-const { compileModsAsync } = require("expo/config-plugins");
-
-const projectRoot = process.cwd();
-const withPlugins = () => getConfig(projectRoot, { isModdedConfig: true }).exp;
-const resolved = await compileModsAsync(withPlugins(), {
-  projectRoot,
-  introspect: true,
-  platforms: ["ios", "android"],
-  assertMissingModProviders: false,
-});
+const resolved = JSON.parse(execSync("npx expo config --type introspect --json", { encoding: "utf8" }));
 const { manifest } = resolved._internal.modResults.android.manifest;
 
 const namesOf = (elements, removed) =>
@@ -39,11 +29,12 @@ test("the app asks only for what it uses", () => {
 });
 
 test("iOS leaves the document folder out of its backup", async () => {
-  const config = withPlugins();
+  const config = withoutCloudBackup({});
   const { modResults } = await config.mods.ios.appDelegate({
     ...config,
     modRequest: {},
     modResults: { contents: "    let delegate = ReactNativeDelegate()" },
   });
+  expect(resolved.plugins).toContain("./plugins/withoutCloudBackup");
   expect(modResults.contents).toMatch(/isExcludedFromBackup = true[^]*let delegate/);
 });

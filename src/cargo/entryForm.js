@@ -48,7 +48,7 @@ export function changePackingGroup(form, packingGroup) {
 
 // "6,1" is a decimal comma, while "3,8" is a list: only some classes have divisions.
 const hazardsIn = (text) =>
-  text.replace(/\b([12456]),([1-6])\b(?!\.)/g, (whole, a, b) => (splitClass(`${a}.${b}`) ? `${a}.${b}` : whole));
+  text.replace(/(?<![\d.])([2456]),([1-6])\b(?!\.)/g, (whole, a, b) => (splitClass(`${a}.${b}`) ? `${a}.${b}` : whole));
 const listIn = (text) =>
   text
     .toUpperCase()

@@ -28,7 +28,12 @@ export function useBayViewport(frame, room, interest) {
   const [width, height] = [frame.width * cellWidth, frame.height * cellHeight];
 
   function panTo(x, y) {
-    offset.current = { x: keepInView(x, width, room.width), y: keepInView(y, height, room.height) };
+    offset.current = {
+      x: keepInView(x, width, room.width),
+      y: keepInView(y, height, room.height),
+      cellWidth,
+      cellHeight,
+    };
     left.set(offset.current.x);
     top.set(offset.current.y);
   }
@@ -40,7 +45,11 @@ export function useBayViewport(frame, room, interest) {
     else panTo(offset.current.x, offset.current.y);
   });
 
-  const cellsAt = (x, y) => ({ x: (x - offset.current.x) / cellWidth, y: (y - offset.current.y) / cellHeight });
+  // A gesture may still hold the last render's functions, so the scale is read from where the offset is.
+  function cellsAt(x, y) {
+    const shown = offset.current;
+    return { x: (x - shown.x) / shown.cellWidth, y: (y - shown.y) / shown.cellHeight };
+  }
 
   function zoomTo(size, around) {
     centre.current = around ?? cellsAt(room.width / 2, room.height / 2);
