@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Platform } from "react-native";
 import { GuardedScreen } from "@/src/components/overlays/GuardedScreen";
 import { useDirection } from "@/src/hooks/useLayout";
 import { useFleetState } from "@/src/hooks/usePlan";
@@ -28,6 +29,12 @@ import { DocScreen } from "./vessels/DocScreen";
 import { VesselScreen } from "./vessels/VesselScreen";
 
 const Stack = createNativeStackNavigator();
+
+// A browser would take a covered screen out of the layout, and a list of zero-height rows then draws every one.
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  presentation: Platform.select({ web: "transparentModal", default: "card" }),
+};
 
 const ALWAYS = {
   Tabs,
@@ -76,7 +83,7 @@ export function Navigation() {
   return (
     <NavigationContainer theme={theme} direction={direction} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={({ children }) => <GuardedScreen>{children}</GuardedScreen>}
       >
         {declare(ALWAYS)}

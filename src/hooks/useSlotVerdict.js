@@ -3,9 +3,9 @@ import { obstacleAt, occupancyOf } from "@/src/cargo/occupancy";
 import { judgeSlot } from "@/src/verdict/judgeSlot";
 import { lookOfShade, lookOfVerdict } from "@/src/verdict/shading";
 import { slotIndex } from "@/src/vessel/ship";
-import { useSession } from "./useApp";
+import { useApp, useSession } from "./useApp";
 
-const REST_MS = 120;
+const REST_MS = 250;
 
 /** What would come of putting a container in a slot: `{ obstacle }` or `{ verdict, look }`. Empty without both. */
 export function useSlotVerdict(survey, container, slot) {
@@ -27,11 +27,20 @@ export function useHoverLook({ survey, selected, shades }) {
 
 /** The full verdict for the slot on which the finger rests. Nobody can read reasons at the speed of a sweep. */
 export function useHoverVerdict({ survey, selected }) {
-  const hover = useSession((state) => state.hover);
+  const { store } = useApp().session;
   const [rested, setRested] = useState(null);
   useEffect(() => {
-    const timer = setTimeout(() => setRested(hover), REST_MS);
-    return () => clearTimeout(timer);
-  }, [hover]);
-  return useSlotVerdict(survey, selected, rested === hover ? hover : null);
+    let timer;
+    const stop = store.subscribe(({ hover }, before) => {
+      if (hover === before.hover) return;
+      clearTimeout(timer);
+      setRested(null);
+      timer = setTimeout(() => setRested(hover), REST_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, [store]);
+  return useSlotVerdict(survey, selected, rested);
 }

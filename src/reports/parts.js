@@ -11,3 +11,5 @@ export function fileNameOf({ title, subtitle }, extension) {
   const words = `${title} ${subtitle}`.replace(/[^\p{L}\p{M}\p{N}]+/gu, " ").trim();
   return `${[...words].slice(0, 60).join("").trim().replaceAll(" ", "-")}.${extension}`;
 }
+
+export const lines = (...texts) => texts.filter(Boolean).join("\n");

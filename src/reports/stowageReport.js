@@ -15,44 +15,15 @@ import {
   wordUnplaced,
   wordVesselName,
 } from "@/src/i18n/wordCargo";
-import { wordCause, wordReason } from "@/src/i18n/wordReason";
-import { distinct } from "@/src/lib/collections";
 import { EDITION } from "@/src/regulations/edition";
-import { LOOKS, groupFindings, inListOrder } from "@/src/verdict/groupFindings";
-import { formatSlot } from "@/src/vessel/slot";
+import { LOOKS, groupFindings } from "@/src/verdict/groupFindings";
 import { bayDrawings } from "./bayDrawings";
-import { heading, paragraph, table } from "./parts";
-
-const lines = (...texts) => texts.filter(Boolean).join("\n");
+import { findingParts } from "./findingParts";
+import { heading, lines, paragraph, table } from "./parts";
 
 const section = (t, title, parts) => [heading(title), ...(parts.length ? parts : [paragraph(t("common.none"))])];
 
 const tableOf = (columns, rows) => (rows.length ? [table(columns, rows)] : []);
-
-function findingRow(t, { units, reasons }) {
-  const worded = reasons
-    .map((reason) => wordReason(t, reason))
-    .map(({ text, detail, source, mark }) => lines(text, joined(detail, source), mark));
-  return [
-    lines(...units.map(({ container, slot }) => `${formatSlot(slot)} ${wordNumber(t, container)}`)),
-    lines(...distinct(worded)),
-  ];
-}
-
-function findingParts(t, survey, look) {
-  return groupFindings(survey)
-    .groups.filter((group) => group.look === look)
-    .map((group) => {
-      const title = lines(wordCause(t, group), look === "amber" && t(`doubt.${group.cause}.fix`));
-      return table(
-        [
-          [t("container.title"), 26],
-          [title, 74],
-        ],
-        inListOrder(group.findings).map((finding) => findingRow(t, finding)),
-      );
-    });
-}
 
 function reconciliationParts(t, plan) {
   const { unplaced, unplacedGeneral, duplicates, ghosts } = reconcile(plan);

@@ -1,6 +1,7 @@
 import { distinct, oncePer } from "@/src/lib/collections";
 import { reeferBitsOf } from "./demands";
 import { companyScopes } from "./pairRules/companyRules";
+import { runningReefer } from "./pairRules/runningReefer";
 import { GHOST, identify } from "./substance/identify";
 
 const VERDICT_FIELDS = "unNo class compatGroup subRisks packingGroup sgg stowCat provisions10B tableRow lq eq".split(
@@ -34,7 +35,7 @@ export function createCatalogue(companyRules) {
         scopes,
         pairings: [],
       }));
-      return { ...substance, index, kind };
+      return { ...substance, index, kind, reeferNeeds: runningReefer.needs(substance) };
     });
 
   function substanceOf(entry, container) {

@@ -1,6 +1,5 @@
 import { NEEDS } from "./distance/needs";
 import { bindingRules } from "./pairRules/companyRules";
-import { runningReefer } from "./pairRules/runningReefer";
 import { askedBetween, overallDoubt } from "./requirements";
 
 // A set of demands is one integer: a bit for each need as a fact, as a doubt, and as a company rule.
@@ -13,7 +12,7 @@ const bitOf = (need, weight) => 1 << (weight * NEEDS.length + NEEDS.indexOf(need
 const asDoubts = (bits) => (bits & ~FACT_BITS) | ((bits & FACT_BITS) << NEEDS.length);
 
 export const reeferBitsOf = (substances) =>
-  substances.flatMap(runningReefer.needs).reduce((bits, need) => bits | bitOf(need, DOUBT), 0);
+  substances.flatMap((substance) => substance.reeferNeeds).reduce((bits, need) => bits | bitOf(need, DOUBT), 0);
 
 /** What two kinds of substance ask of each other, told from the side of `first`. Worked out once. */
 export function betweenKinds(companyRules, a, b) {
@@ -39,7 +38,13 @@ function listOf(bits) {
   return list;
 }
 
-/** What two loads ask of each other, without the reasons: a list of `{ needIndex, weight }`. */
+/** Demands as a list of `{ needIndex, weight }`. */
+export const listDemands = (bits) => lists.get(bits) ?? listOf(bits);
+
+/** A bit for each need that is demanded at all. */
+export const needsAmong = (bits) => (bits | (bits >> NEEDS.length) | (bits >> (2 * NEEDS.length))) & FACT_BITS;
+
+/** What two loads ask of each other, without the reasons. */
 export function demandsBetween(companyRules, load, other) {
   let bits = (load.reefer ? other.reeferBits : 0) | (other.reefer ? load.reeferBits : 0);
   const { substances } = load;
@@ -53,6 +58,5 @@ export function demandsBetween(companyRules, load, other) {
       bits |= asked & ~bits & FACT_BITS && overallDoubt(a, b) ? asDoubts(asked) : asked;
     }
   }
-  if (load.reserved || other.reserved) bits = asDoubts(bits);
-  return lists.get(bits) ?? listOf(bits);
+  return load.reserved || other.reserved ? asDoubts(bits) : bits;
 }

@@ -8,11 +8,14 @@ import { canBeChecked } from "./doubts";
 /** Gives each doubt that can be checked its mark's id and containers, and its mark if the officer has made one. */
 export function withMarks(reasons, containerKeys, marks) {
   const covered = containerKeys[0] > containerKeys[1] ? [containerKeys[1], containerKeys[0]] : containerKeys;
-  return reasons.map((reason) => {
-    if (reason.markId || !canBeChecked(reason.doubt)) return reason;
-    const markId = `${reason.ruleId}|${reason.doubt}|${covered}`;
-    return Object.assign(reason, { markId, covered, checked: marks.get(markId) });
-  });
+  const subject = covered.join();
+  for (const reason of reasons) {
+    if (reason.markId || !canBeChecked(reason.doubt)) continue;
+    reason.markId = `${reason.ruleId}|${reason.doubt}|${subject}`;
+    reason.covered = covered;
+    if (marks.size > 0) reason.checked = marks.get(reason.markId);
+  }
+  return reasons;
 }
 
 export const isCheckable = (reason) => Boolean(reason.markId) && !reason.checked;

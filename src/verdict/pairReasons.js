@@ -1,9 +1,7 @@
 import { gapBetween } from "@/src/vessel/gap";
 import { clearRows } from "@/src/vessel/rows";
-import { betweenKinds, demandsBetween } from "./demands";
-import { NEEDS } from "./distance/needs";
-import { brokenClause } from "./distance/reach";
-import { reachesIn } from "./distance/surroundings";
+import { betweenKinds, demandsBetween, needsAmong } from "./demands";
+import { shortfallsIn } from "./distance/situations";
 import { firstDoubt } from "./doubts";
 import { runningReefer } from "./pairRules/runningReefer";
 import { doubtUnder, levelOf, overallDoubt, requirementsBetween, toRequirement } from "./requirements";
@@ -13,17 +11,43 @@ export function distanceBetween(unit, other) {
   return { spaces, bulkheads, rows: clearRows(Math.abs(unit.x - other.x)) };
 }
 
-/** The clause that two units break for each need between them, or null if they break none. */
-function shortfalls(companyRules, unit, other) {
-  const demands = demandsBetween(companyRules, unit.load, other.load);
-  let broken = null;
-  for (let at = 0; at < demands.length; at++) {
-    const { needIndex } = demands[at];
-    const reaches = reachesIn(other.surroundings.from[unit.block.index], needIndex, unit.load.type, other.load.type);
-    const clause = brokenClause(reaches[Math.sign(unit.slot.tier - other.slot.tier) + 1], Math.abs(unit.x - other.x));
-    if (clause) (broken ??= {})[NEEDS[needIndex]] = clause;
+function addReason({ units, clauses, reserved, brief, reasons }, asked, askedDoubt, own, other, holder) {
+  const clause = clauses[asked.need];
+  const doubt = clause.doubt || reserved ? firstDoubt(firstDoubt(askedDoubt, clause.doubt), reserved) : askedDoubt;
+  let at = brief ? 0 : reasons.length;
+  while (at < reasons.length && (reasons[at].doubt !== doubt || reasons[at].ruleId !== asked.rule.id)) at++;
+  if (at < reasons.length && !(asked.need > reasons[at].need)) return;
+  const reason = (reasons[at] = toRequirement(asked, doubt, own, other, holder));
+  reason.units = units;
+  reason.ways = clause.ways;
+}
+
+function addBetweenGoods(pair, companyRules, own, other) {
+  const { units, clauses } = pair;
+  const { first, asked, rules } = betweenKinds(companyRules, own.kind, other.kind);
+  for (let at = 0; at < asked.length; at++) {
+    const { need, doubt, reversed } = asked[at];
+    if (!clauses[need]) continue;
+    const holder = reversed === (first === own.kind) ? other : own;
+    addReason(pair, asked[at], doubtUnder(overallDoubt(own, other), doubt), own, other, holder);
   }
-  return broken;
+  for (let at = 0; at < rules.length; at++) {
+    const rule = rules[at];
+    if (!clauses[rule.minLevel]) continue;
+    const regulatoryLevel = levelOf(requirementsBetween(own, other));
+    const { ways } = clauses[rule.minLevel];
+    pair.company.push({ ruleId: "company", need: rule.minLevel, rule, own, other, regulatoryLevel, units, ways });
+  }
+}
+
+function addBesideReefer(pair, cargo) {
+  const isOwn = cargo === pair.units[0];
+  for (const goods of cargo.load.substances) {
+    for (const need of goods.reeferNeeds) {
+      if (!pair.clauses[need]) continue;
+      addReason(pair, { rule: runningReefer, need }, "reefer", isOwn ? goods : null, isOwn ? null : goods, goods);
+    }
+  }
 }
 
 /**
@@ -31,71 +55,25 @@ function shortfalls(companyRules, unit, other) {
  * `brief` keeps only the highest level for each rule and doubt, which is all that a list of findings shows.
  */
 export function pairReasons(companyRules, unit, other, brief = false) {
-  const broken = shortfalls(companyRules, unit, other);
-  if (!broken) return null;
-  const reserved = (unit.load.reserved || other.load.reserved) && "reserved";
-  const units = [unit, other];
-  const reasons = [];
-  const company = [];
+  const ours = unit.load;
+  const theirs = other.load;
+  const situation = other.surroundings.from[unit.block.index];
+  const { needBits, clauses } = shortfallsIn(
+    situation,
+    ours.type,
+    theirs.type,
+    unit.slot.tier - other.slot.tier,
+    unit.x - other.x,
+  );
+  if ((needBits & needsAmong(demandsBetween(companyRules, ours, theirs))) === 0) return null;
 
-  function add(asked, askedDoubt, own, theirs, holder) {
-    const clause = broken[asked.need];
-    const doubt = clause.doubt || reserved ? firstDoubt(firstDoubt(askedDoubt, clause.doubt), reserved) : askedDoubt;
-    let at = brief ? 0 : reasons.length;
-    while (at < reasons.length && (reasons[at].doubt !== doubt || reasons[at].ruleId !== asked.rule.id)) at++;
-    if (at < reasons.length && !(asked.need > reasons[at].need)) return;
-    const reason = (reasons[at] = toRequirement(asked, doubt, own, theirs, holder));
-    reason.units = units;
-    reason.ways = clause.ways;
+  const reserved = (ours.reserved || theirs.reserved) && "reserved";
+  const pair = { units: [unit, other], clauses, reserved, brief, reasons: [], company: [] };
+  for (let i = 0; i < ours.substances.length; i++) {
+    for (let j = 0; j < theirs.substances.length; j++)
+      addBetweenGoods(pair, companyRules, ours.substances[i], theirs.substances[j]);
   }
-
-  for (const own of unit.load.substances) {
-    for (const theirs of other.load.substances) {
-      const { first, asked, rules } = betweenKinds(companyRules, own.kind, theirs.kind);
-      const overall = overallDoubt(own, theirs);
-      for (let at = 0; at < asked.length; at++) {
-        const { need, doubt, reversed } = asked[at];
-        if (broken[need])
-          add(
-            asked[at],
-            overall ? doubtUnder(overall, doubt) : doubt,
-            own,
-            theirs,
-            reversed === (first === own.kind) ? theirs : own,
-          );
-      }
-      for (let at = 0; at < rules.length; at++) {
-        const need = rules[at].minLevel;
-        if (!broken[need]) continue;
-        const regulatoryLevel = levelOf(requirementsBetween(own, theirs));
-        company.push({
-          ruleId: "company",
-          need,
-          rule: rules[at],
-          own,
-          other: theirs,
-          regulatoryLevel,
-          units,
-          ways: broken[need].ways,
-        });
-      }
-    }
-  }
-
-  for (const cargo of units) {
-    if (!(cargo === unit ? other : unit).load.reefer) continue;
-    for (const holder of cargo.load.substances) {
-      for (const need of runningReefer.needs(holder)) {
-        if (broken[need])
-          add(
-            { rule: runningReefer, need },
-            "reefer",
-            cargo === unit ? holder : null,
-            cargo === unit ? null : holder,
-            holder,
-          );
-      }
-    }
-  }
-  return { reasons, company };
+  if (theirs.reefer) addBesideReefer(pair, unit);
+  if (ours.reefer) addBesideReefer(pair, other);
+  return pair;
 }

@@ -1,4 +1,4 @@
-import { COMPANY, FACT, demandsBetween } from "./demands";
+import { COMPANY, FACT, demandsBetween, listDemands } from "./demands";
 import { zonesAround } from "./distance/surroundings";
 import { colourOf } from "./doubts";
 import { reasonsAnywhere, reasonsAtSite } from "./ownReasons";
@@ -61,7 +61,7 @@ export function shadeShip(stowage, container) {
   for (let at = 0; at < units.length; at++) {
     const unit = units[at];
     if (unit === itself) continue;
-    const demands = (byLoad[unit.load.index] ??= demandsBetween(companyRules, load, unit.load));
+    const demands = (byLoad[unit.load.index] ??= listDemands(demandsBetween(companyRules, load, unit.load)));
     for (let next = 0; next < demands.length; next++) paintAround(canvas, unit, load.type, demands[next]);
   }
   return toSlots(canvas, ship);

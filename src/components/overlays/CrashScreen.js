@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, EmptyState, Text } from "@/src/components/ui";
 import { useSelect } from "@/src/hooks/usePlan";
+import { themed } from "@/src/theme/usePalette";
 
 /** The stores live outside React, so a failed screen loses nothing. */
 export function CrashScreen({ error, resetErrorBoundary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const select = useSelect();
+  const styles = useStyles();
   const restart = () => {
     select(null);
     navigation.navigate("Tabs", { screen: "Plan" }, { pop: true });
@@ -26,4 +28,6 @@ export function CrashScreen({ error, resetErrorBoundary }) {
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, justifyContent: "center" } });
+const useStyles = themed((palette) =>
+  StyleSheet.create({ page: { flex: 1, justifyContent: "center", backgroundColor: palette.page } }),
+);

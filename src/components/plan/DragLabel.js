@@ -1,14 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { Direction, Text } from "@/src/components/ui";
-import { LookBadge } from "@/src/components/verdict/LookBadge";
+import { Direction } from "@/src/components/ui";
 import { useSession } from "@/src/hooks/useApp";
-import { useHoverLook } from "@/src/hooks/useSlotVerdict";
-import { wordNumber } from "@/src/i18n/wordCargo";
 import { corner, space } from "@/src/theme/tokens";
 import { themed } from "@/src/theme/usePalette";
-import { formatSlot } from "@/src/vessel/slot";
+import { HoveredSlot } from "./HoveredSlot";
 import { ROW_SCALE } from "./Scale";
 
 const WIDTH = 148;
@@ -17,11 +13,9 @@ const ABOVE_READOUT = 140;
 
 /** Rides above the finger, with the slot under it and that slot's verdict. */
 export function DragLabel({ scene, drag: { fingerX, fingerY, gridTop } }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const dragging = useSession((state) => state.dragging);
-  const { slot, look } = useHoverLook(scene);
   const position = useAnimatedStyle(() => ({
     transform: [
       { translateX: Math.max(0, Math.min(width - WIDTH, fingerX.get() - WIDTH / 2)) },
@@ -40,8 +34,7 @@ export function DragLabel({ scene, drag: { fingerX, fingerY, gridTop } }) {
   return (
     <Direction fixed style={styles.layer}>
       <Animated.View style={[styles.label, position]} testID="drag-label">
-        <Text kind={slot ? "figure" : "mono"}>{slot ? formatSlot(slot) : wordNumber(t, scene.selected)}</Text>
-        {look && <LookBadge look={look} />}
+        <HoveredSlot scene={scene} />
       </Animated.View>
     </Direction>
   );
