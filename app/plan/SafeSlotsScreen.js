@@ -11,6 +11,14 @@ export function SafeSlotsScreen({ route }) {
   const settle = useSettle();
   const { vessel, container, slots, obstacles, onTop, moveTo } = useSafeSlots(route.params.containerKey);
 
+  if (!container) {
+    return (
+      <Screen title={t("safe.title")}>
+        <EmptyState icon="checkmark-done" text={t("findings.empty")} />
+      </Screen>
+    );
+  }
+
   const header = (
     <>
       <Notice tone={onTop ? "amber" : "secondary"} text={t("safe.onTop", { n: onTop })} />

@@ -43,9 +43,11 @@ export function dgListRows(plan, filter, search) {
       : [];
   const rows = [...CONTAINERS[filter](plan), ...general].flatMap((container) => {
     const entries = entriesOf(plan, container.key);
-    return entries.length
+    // Reconciling is done container by container, so there its entries share a row.
+    const itemised = entries.length === 1 || (entries.length > 1 && (filter === "all" || wanted));
+    return itemised
       ? entries.map((entry, at) => ({ id: entry.id, container, entry, last: at === entries.length - 1 }))
-      : { id: `c-${container.key}`, container, last: true };
+      : { id: `c-${container.key}`, container, entries, last: true };
   });
   return wanted ? rows.filter((row) => matches(row, wanted)) : rows;
 }

@@ -5,7 +5,14 @@ import { distinct } from "@/src/lib/collections";
 import { holdOfBay } from "@/src/vessel/editLayout";
 import { coveredBays, formatSlot, twoDigits } from "@/src/vessel/slot";
 
-export const joined = (...parts) => parts.filter(Boolean).join(" · ");
+const ARABIC = /[\u0600-\u06ff]/;
+
+/** One line from several parts. With Arabic among them, it runs right to left and each part keeps its own order. */
+export function joined(...parts) {
+  const shown = parts.filter(Boolean);
+  const line = shown.join(" · ");
+  return ARABIC.test(line) ? `\u200f${shown.map((part) => `\u2068${part}\u2069`).join(" · ")}` : line;
+}
 
 export const wordTime = (time) => dayjs(time).format("YYYY-MM-DD HH:mm");
 

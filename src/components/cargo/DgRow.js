@@ -6,13 +6,13 @@ import { wordContents, wordNumber, wordPlace, wordUnplaced } from "@/src/i18n/wo
 import { formatSlot } from "@/src/vessel/slot";
 import { EntrySummary } from "./EntrySummary";
 
-export function DgRow({ row: { container, entry, last }, look, onOpen, onPlace }) {
+export function DgRow({ row: { container, entry, entries, last }, look, onOpen, onPlace }) {
   const { t } = useTranslation();
   const placed = isPlaced(container);
   return (
     <Stack gap="xs">
       <ListRow onPress={onOpen} testID="dg-row">
-        {entry ? <EntrySummary entry={entry} /> : <Text kind="strong">{wordContents(t, container, [])}</Text>}
+        {entry ? <EntrySummary entry={entry} /> : <Text kind="strong">{wordContents(t, container, entries)}</Text>}
         <Inline>
           <Text kind="monoSmall" tone="secondary" grow>
             {wordNumber(t, container)}

@@ -18,7 +18,7 @@ export function GeneralPlan({ onOpen }) {
   const landscape = useLandscape();
   const [size, onLayout] = useMeasured();
   const { survey, selected } = scene;
-  const layout = landscape && size && planLayout(survey.ship, size.width);
+  const layout = landscape && size && planLayout(survey.ship, size);
   const Section = layout ? SectionPlan : SectionRow;
 
   const header = (

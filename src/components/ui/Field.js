@@ -1,4 +1,5 @@
 import { StyleSheet, TextInput } from "react-native";
+import { joined } from "@/src/i18n/wordCargo";
 import { FONTS } from "@/src/theme/fonts";
 import { TOUCH, corner, space } from "@/src/theme/tokens";
 import { themed, usePalette } from "@/src/theme/usePalette";
@@ -21,7 +22,7 @@ export function Field({ label, value, onChange, error, warning, hint, code, bare
         aria-label={label}
         value={value ?? ""}
         onChangeText={onChange}
-        placeholder={bare ? label : undefined}
+        placeholder={bare ? joined(label) : undefined}
         placeholderTextColor={palette.muted}
         keyboardAppearance={palette.dark ? "dark" : "light"}
         autoCapitalize={code ? "characters" : "sentences"}

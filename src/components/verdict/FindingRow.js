@@ -5,7 +5,7 @@ import { wordReason } from "@/src/i18n/wordReason";
 import { distinct } from "@/src/lib/collections";
 import { formatSlot } from "@/src/vessel/slot";
 
-const MOST_LINES = 4;
+const MOST_LINES = 3;
 
 export function FindingRow({ finding: { units, reasons }, onPress }) {
   const { t } = useTranslation();

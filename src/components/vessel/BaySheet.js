@@ -2,7 +2,7 @@ import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Sheet, Toggle } from "@/src/components/ui";
 import { joined, wordBay } from "@/src/i18n/wordCargo";
-import { holdOfBay, removeBays, setCovers, setDeckOnly, setLevel, togglePair } from "@/src/vessel/editLayout";
+import { addBay, holdOfBay, removeBays, setCovers, setDeckOnly, setLevel, togglePair } from "@/src/vessel/editLayout";
 import { LEVELS } from "@/src/vessel/proposeLayout";
 import { sectionsOf } from "@/src/vessel/sections";
 import { twoDigits } from "@/src/vessel/slot";
@@ -15,6 +15,7 @@ export function BaySheet({ vessel, first, onChange, onClose }) {
   const { bay, bays } = sectionsOf(vessel).find((section) => section.bays.includes(first));
   const levels = vessel.bays.find((entry) => entry.bay === first);
   const hold = holdOfBay(vessel, first);
+  const missingAhead = first > 1 && !vessel.bays.some((entry) => entry.bay === first - 2);
   const remove = () => {
     onClose();
     onChange(removeBays(vessel, bays));
@@ -53,6 +54,9 @@ export function BaySheet({ vessel, first, onChange, onClose }) {
           value={vessel.pairs.includes(first + 1)}
           onChange={() => onChange(togglePair(vessel, first + 1))}
         />
+      )}
+      {missingAhead && (
+        <Button label={`+ ${wordBay(t, first - 2)}`} onPress={() => onChange(addBay(vessel, first - 2))} />
       )}
       <Button
         icon="trash-outline"
