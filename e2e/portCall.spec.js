@@ -71,7 +71,7 @@ test("a layout edit says first what it unplaces, and a vessel is deleted only af
 test("a screen that fails shows a way back, and the rest of the app works", async ({ officer, page }) => {
   await officer.addVessel();
   await officer.tab("tools");
-  await page.evaluate(() => Object.defineProperty(String.prototype, "normalize", { value: null }));
+  await page.evaluate(() => delete String.prototype.normalize);
   await officer.tap("tool-compare");
   await officer.button("Back to the plan").click();
   await expect(officer.named("heading", "NORTH STAR")).toBeVisible();

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { range } from "@/src/lib/collections";
 import { DIVISIONS } from "@/src/regulations/classes";
 import { SEGREGATION_GROUPS } from "@/src/regulations/segregationGroups";

@@ -13,7 +13,7 @@ export const box = (at, ...items) => ({
 });
 
 /** A situation on the worked cases' ship: four holds of four 20' bays, row 00, the accommodation aft. */
-export const stowageFor = (situation) => toStowage(withDefaults(worked.defaults, situation));
+const stowageFor = (situation) => toStowage(withDefaults(worked.defaults, situation));
 
 export function verdictAt(slot, situation) {
   const stowage = stowageFor(situation);

@@ -44,7 +44,7 @@ function fullShip({ pairs, lastRow, deckTiers, holdTiers }, random) {
 }
 
 /** Boxes for a made-up ship. DG is drawn from the whole table and put down blindly, so it clashes far more than real cargo. */
-export function generateBoxes({ seed = 1, remark, ...ship }) {
+function generateBoxes({ seed = 1, remark, ...ship }) {
   const random = createRandom(seed);
   const boxes = fullShip(ship, random)
     .slice(0, ship.containers)

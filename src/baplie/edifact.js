@@ -58,6 +58,8 @@ export function openInterchange(text) {
   const body = release === " " ? flat : shieldReleased(flat, release);
   const start = opening.index + (opening[1] ? opening[0].length : 0);
   const terminator = service.at(-1);
+  // A word processor curls every apostrophe. Such a file is not cut short, but it is no longer EDIFACT.
+  if (!body.includes(terminator, start) && body.includes(`UNT${element}`)) throw new Refusal("notEdifact");
   const tagOf = (segment) => segment.split(element, 1)[0].replace(/\s/g, "").toUpperCase();
 
   /** Throws a Refusal that names the segment with this number, from 1, and its line. */

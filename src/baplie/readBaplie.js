@@ -1,4 +1,4 @@
-import { isomorphicDecode } from "@exodus/bytes/encoding-lite.js";
+import { createSinglebyteDecoder } from "@exodus/bytes/single-byte.js";
 import { newContainer } from "@/src/cargo/container";
 import { newEntry } from "@/src/cargo/entry";
 import { Refusal } from "@/src/lib/Refusal";
@@ -16,7 +16,7 @@ export function checkFileSize(bytes) {
 }
 
 /** EDIFACT's usual character sets all fit ISO 8859-1. */
-export const decodeFile = isomorphicDecode;
+export const decodeFile = createSinglebyteDecoder("iso-8859-1");
 
 /** Why a container cannot stand where the file puts it, or null. */
 function problemWith(slot, position, sizeFt) {

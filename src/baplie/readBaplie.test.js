@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { describeFile } from "@/dev/commands/describeFile";
 import { reconcile } from "@/src/cargo/reconcile";
@@ -54,6 +54,7 @@ describe("refusals", () => {
   test.each([
     ["emptyFile", " \n"],
     ["notEdifact", "bay;row;tier\n1;1;82"],
+    ["notEdifact", PETROL.replaceAll("'", "\x92")],
     ["casp", "$604ABCD/SHIP"],
     ["severalMessages", PETROL + PETROL],
     ["outsideMessage", `${PETROL}DGS+IMD+3+1203'`],

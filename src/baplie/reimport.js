@@ -41,7 +41,8 @@ export function reimport(plan, file, { merge, extend, placeDg, now }) {
     // A merge never takes goods away on a file's silence: it drops only items that the file declares differently.
     const kept = merge ? matched.unmatched.filter((entry) => !entry.declared || !theirs.isDg) : [];
     for (const entry of [...matched.entries, ...kept]) entries.push(entry);
-    const type = theirs.type === "unknown" && ours ? ours.type : theirs.type;
+    const saysNothingNew = ours && (theirs.type === "unknown" || theirs.isoType === ours.isoType);
+    const type = saysNothingNew ? ours.type : theirs.type;
     const isDg = theirs.isDg || Boolean(merge && ours?.isDg);
     return reserveFullLength(position({ ...theirs, key, type, isDg }, ours, { merge, placeDg }), vessel);
   });

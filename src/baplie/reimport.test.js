@@ -51,6 +51,12 @@ test("replace leaves only the file's cargo, and keeps the layout, the DoC and th
   expect([after.vessel, after.doc, after.marks]).toEqual([before.vessel, before.doc, before.marks.slice(0, 1)]);
 });
 
+test("a type that the officer corrected outlasts a file that repeats its code", () => {
+  const before = answered();
+  const corrected = { ...before, containers: before.containers.with(0, { ...before.containers[0], type: "open" }) };
+  expect(next(corrected, FIRST).containers[0].type).toBe("open");
+});
+
 test("changed goods lose their answers and marks", () => {
   const after = next(answered(), [unit(1, "010182", "1090")]);
   expect([after.entries, after.marks]).toMatchObject([[{ unNo: "1090", sgg: null, lq: false }], []]);

@@ -59,6 +59,11 @@ test.each([
   expect(obstacleAt(occupancyOf(plan), { key: "new", sizeFt: 20 }, parseSlot(slot))).toBe(obstacle);
 });
 
+test("an unplaced container is one row to place, however many entries it has", () => {
+  const plan = planOf(box(undefined, "1203", "1263", "1133"));
+  expect(["all", "unplaced"].map((filter) => dgListRows(plan, filter, "").length)).toEqual([3, 1]);
+});
+
 test("a wrong check digit is pointed out", () => {
   expect(["CSQU3054383", "CSQU3054384", "TBA"].map(rightCheckDigit)).toEqual([null, 3, null]);
 });

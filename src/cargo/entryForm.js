@@ -16,16 +16,8 @@ export const toEntryForm = (entry) => ({ ...asTyped(entry), search: entry.unNo }
 /** Another number is another substance, so nothing that was said of the last one carries over. */
 function withNumber(form, unNo) {
   if (unNo === form.unNo) return form;
-  const cleared = {
-    ...form,
-    unNo,
-    class: "",
-    compatGroup: null,
-    packingGroup: null,
-    tableRow: null,
-    sgg: null,
-    statedSgg: [],
-  };
+  const { id, containerKey, technicalName } = form;
+  const cleared = { ...form, ...newEntry({ id, containerKey, technicalName, unNo }) };
   return { ...cleared, ...asTyped(agreedFields(rowsFor(cleared))) };
 }
 

@@ -22,7 +22,8 @@ describe("the entry form", () => {
   });
 
   test("another number carries nothing over", () => {
-    expect(lookUp({ ...lookUp(blank, "1428"), sgg: [] }, "1203")).toMatchObject({
+    expect(lookUp({ ...lookUp(blank, "1428"), sgg: [], lq: true }, "1203")).toMatchObject({
+      lq: false,
       class: "3",
       stowCat: "E",
       provisions10B: "",

@@ -19,7 +19,7 @@ function numberClashes(plan) {
   return [...byNumber.values()].filter((containers) => containers.length > 1 && isRealNumber(containers[0].id));
 }
 
-export const isGhost = (plan, container) => container.isDg && entriesOf(plan, container.key).length === 0;
+const isGhost = (plan, container) => container.isDg && entriesOf(plan, container.key).length === 0;
 
 /** Where the DG list and the bay plan disagree. General cargo without a slot is listed apart and not counted. */
 export const reconcile = oncePer((plan) => {

@@ -39,7 +39,7 @@ export function wordSgg(t, sgg) {
 }
 
 /** An entry's class and subsidiary hazards, from the table where it leaves them blank. */
-export function hazardLabels(entry) {
+function hazardLabels(entry) {
   const agreed = agreedFields(rowsFor(entry));
   return {
     main: declaredClass(entry) || declaredClass(agreed) || "?",

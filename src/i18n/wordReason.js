@@ -22,9 +22,9 @@ const BASIS_WORDS = {
 };
 
 /** Why two substances ask this of each other. */
-export const wordBasis = (t, requirement) => BASIS_WORDS[requirement.ruleId](t, requirement);
+const wordBasis = (t, requirement) => BASIS_WORDS[requirement.ruleId](t, requirement);
 
-export function wordSource(t, { ruleId, source }) {
+function wordSource(t, { ruleId, source }) {
   return joined(t(`rule.${ruleId}`), source?.replace(/\b17\d\./, "49 CFR $&"));
 }
 

@@ -2,7 +2,7 @@ import table from "./tables/provisions.json";
 
 export const PROVISIONS = new Map(Object.entries(table.provisions));
 
-export const rulesOf = (code, kind) => PROVISIONS.get(code).rules.filter((rule) => rule.kind === kind);
+const rulesOf = (code, kind) => PROVISIONS.get(code).rules.filter((rule) => rule.kind === kind);
 
 /** The UN numbers that some code names. */
 export const NAMED_NUMBERS = new Set(

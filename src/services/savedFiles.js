@@ -1,7 +1,7 @@
 import { Refusal } from "@/src/lib/Refusal";
 import { newId } from "@/src/lib/newId";
 
-export const FORMAT = 1;
+const FORMAT = 1;
 
 // Newest first. Neither platform replaces a file atomically, so a save passes through all three names.
 const COPIES = ["new", "json", "old"];

@@ -4,7 +4,7 @@ import { askedBetween, overallDoubt } from "./requirements";
 
 // A set of demands is one integer: a bit for each need as a fact, as a doubt, and as a company rule.
 export const FACT = 0;
-export const DOUBT = 1;
+const DOUBT = 1;
 export const COMPANY = 2;
 
 const FACT_BITS = (1 << NEEDS.length) - 1;

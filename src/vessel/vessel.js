@@ -2,7 +2,6 @@ import { ascending, distinct, range } from "@/src/lib/collections";
 import { rowsAcross } from "./rows";
 
 export const COVERS = ["tight", "partly", "none"];
-export const STRUCTURE_KINDS = ["accommodation", "casing"];
 
 /** Adds the whole-ship figures, which follow from the bays. Every change of layout ends here. */
 export function withTotals(vessel) {

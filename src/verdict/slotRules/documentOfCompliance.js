@@ -1,4 +1,4 @@
-export const paperDocMarkId = (holdNo, division) => `paperDoc|${holdNo}|${division}`;
+const paperDocMarkId = (holdNo, division) => `paperDoc|${holdNo}|${division}`;
 
 // The DoC says which classes each hold may carry. It also covers the stacks above a hatchless hold.
 export const documentOfCompliance = {
