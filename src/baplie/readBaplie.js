@@ -68,7 +68,8 @@ export function* readBaplieInSteps(text) {
   const containers = units.map((unit, at) => {
     const containerKey = batch + at;
     for (const item of unit.items ?? []) {
-      entries.push(newEntry({ ...item, id: batch + entries.length, containerKey, declared: declarationOf(item) }));
+      const entry = newEntry({ id: batch + entries.length, containerKey, declared: declarationOf(item) });
+      entries.push(Object.assign(entry, item));
     }
     return toContainer(unit, positions.read(unit.cell.position), containerKey);
   });

@@ -17,6 +17,7 @@ function readDate(digits, format) {
 export function createSegmentReaders({ component, element }) {
   const message = { vessel: "", version: "", madeAt: null, port: "", cells: [], units: [], itemCount: 0 };
   const sizeTypes = new Map();
+  const declarations = new Map();
   let cell = null;
   let unit = null;
   let item = null;
@@ -60,7 +61,9 @@ export function createSegmentReaders({ component, element }) {
     DGS(segment) {
       // Goods without equipment still have to be seen, so they get a container with no number.
       if (!unit) openUnit("", "", false);
-      item = readDgs(fieldsOf(segment), message.version.startsWith("3"));
+      if (!declarations.has(segment))
+        declarations.set(segment, readDgs(fieldsOf(segment), message.version.startsWith("3")));
+      item = { ...declarations.get(segment) };
       (unit.items ??= []).push(item);
       message.itemCount++;
     },

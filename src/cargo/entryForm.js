@@ -1,6 +1,7 @@
 import { isBareClass, splitClass, tidyClass } from "@/src/regulations/classes";
 import { PROVISIONS } from "@/src/regulations/provisions";
 import { parseUnNo, rowKey } from "@/src/regulations/unTable";
+import { newEntry } from "./entry";
 import { agreedFields, declaredClass, rowsFor } from "./tableRows";
 
 const LISTS = ["subRisks", "provisions10B"];
