@@ -32,6 +32,11 @@ export function createState({ files, billing, camera }) {
     if (plan !== before.plan) session.store.setState({ toast: null });
   });
 
+  // "Saved" must not stand beside the news that it was not.
+  saveQueue.store.subscribe(({ error }) => {
+    if (error) session.store.setState({ toast: null });
+  });
+
   async function deleteChecklists(chosen) {
     const gone = checklists.get().filter(chosen);
     if (gone.length) checklists.set(checklists.get().filter((checklist) => !chosen(checklist)));
