@@ -6,5 +6,5 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
-  web: { favicon: "../assets/icon.png" },
+  web: { favicon: require.resolve("../assets/icon.png") },
 };

@@ -7,8 +7,7 @@ export const files = {
   async read(name, encoding) {
     const file = fileNamed(name);
     if (!file.exists) return null;
-    // text() throws on iOS where a write stopped inside a character, and that file must count as damaged, not unreadable.
-    return encoding === "base64" ? file.base64() : new TextDecoder().decode(await file.bytes());
+    return encoding === "base64" ? file.base64() : file.text();
   },
   write: async (name, text, encoding = "utf8") => fileNamed(name).write(text, { encoding }),
   move: (from, to) => fileNamed(from).move(fileNamed(to)),

@@ -6,6 +6,13 @@ const FORMAT = 1;
 // Newest first. Neither platform replaces a file atomically, so a save passes through all three names.
 const COPIES = ["new", "json", "old"];
 
+/** A write that stopped inside a character would leave a file that iOS refuses to read, and so hide the whole copy behind it. */
+const toAsciiJson = (value) =>
+  JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`,
+  );
+
 function parse(text, isWhole) {
   let stored;
   try {
@@ -57,7 +64,7 @@ export function createSavedFiles(files) {
     },
 
     async save(name, data) {
-      await files.write(`${name}.new`, JSON.stringify({ format: FORMAT, data }));
+      await files.write(`${name}.new`, toAsciiJson({ format: FORMAT, data }));
       await promoteNew(name);
     },
 

@@ -70,6 +70,13 @@ test.each([0, 1, 2, 3])(
   },
 );
 
+test("any text is stored as ASCII, and comes back the same", async () => {
+  const { files, app } = await stored();
+  await rename(app, "SØSTJERNE 海 🚢");
+  expect(files.disk.get("vessel-v2.json")).not.toMatch(/[^ -~]/);
+  expect(nameIn(await restart(files))).toBe("SØSTJERNE 海 🚢");
+});
+
 test("an unsaved edit survives a change of vessel", async () => {
   const { files, app } = await stored();
   files.failAfter(0);
