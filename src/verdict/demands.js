@@ -8,7 +8,8 @@ const DOUBT = 1;
 export const COMPANY = 2;
 
 const FACT_BITS = (1 << NEEDS.length) - 1;
-const bitOf = (need, weight) => 1 << (weight * NEEDS.length + NEEDS.indexOf(need));
+const NEED_BITS = Object.fromEntries(NEEDS.map((need, at) => [need, 1 << at]));
+const bitOf = (need, weight) => NEED_BITS[need] << (weight * NEEDS.length);
 const asDoubts = (bits) => (bits & ~FACT_BITS) | ((bits & FACT_BITS) << NEEDS.length);
 
 export const reeferBitsOf = (substances) =>
@@ -50,11 +51,12 @@ export function demandsBetween(companyRules, load, other) {
   const { substances } = load;
   const others = other.substances;
   // Indexed loops: this runs for every container on board at each pick-up, and Hermes has no JIT.
-  for (let i = 0; i < substances.length; i++) {
+  for (let i = substances.length - 1; i >= 0; i--) {
     const a = substances[i];
-    for (let j = 0; j < others.length; j++) {
+    const { pairings } = a.kind;
+    for (let j = others.length - 1; j >= 0; j--) {
       const b = others[j];
-      const asked = (a.kind.pairings[b.kind.index] ?? betweenKinds(companyRules, a.kind, b.kind)).bits;
+      const asked = (pairings[b.kind.index] ?? betweenKinds(companyRules, a.kind, b.kind)).bits;
       bits |= asked & ~bits & FACT_BITS && overallDoubt(a, b) ? asDoubts(asked) : asked;
     }
   }

@@ -28,23 +28,26 @@ function paintByTier(canvas, { block, byTier }, unit, sure, unsure) {
   });
 }
 
-function paintAround(canvas, unit, type, { needIndex, weight }) {
-  const { wholly, partly } = zonesAround(unit.surroundings, needIndex, type, unit.load.type);
+function paintAround(canvas, unit, { wholly, partly }, weight) {
   const unsure = weight === COMPANY ? COMPANY_FAILS : AMBER;
   const sure = weight === FACT ? RED : unsure;
   const sureStacks = canvas.stacks[sure];
   // Every unit in a block closes the same blocks, so the first one does it for all.
   if (wholly.length > 0 && !canvas.closed[sure].has(wholly)) {
     canvas.closed[sure].add(wholly);
-    for (let at = 0; at < wholly.length; at++) sureStacks[wholly[at]] = ALL_STACKS;
+    for (let at = wholly.length - 1; at >= 0; at--) sureStacks[wholly[at]] = ALL_STACKS;
   }
-  for (let at = 0; at < partly.length; at++) {
-    const { block, certain, possible, byTier } = partly[at];
-    if (sureStacks[block.index] === ALL_STACKS) continue;
-    if (byTier) paintByTier(canvas, partly[at], unit, sure, unsure);
+  const worstStacks = weight === COMPANY ? sureStacks : canvas.stacks[RED];
+  const { x } = unit;
+  for (let at = partly.length - 1; at >= 0; at--) {
+    const zone = partly[at];
+    const { index } = zone;
+    if (worstStacks[index] === ALL_STACKS) continue;
+    const { block, certain, possible } = zone;
+    if (zone.byTier) paintByTier(canvas, zone, unit, sure, unsure);
     else {
-      sureStacks[block.index] |= stacksWithin(block, unit.x, certain);
-      if (possible > certain) canvas.stacks[unsure][block.index] |= stacksWithin(block, unit.x, possible);
+      sureStacks[index] |= stacksWithin(block, x, certain);
+      if (possible > certain) canvas.stacks[unsure][index] |= stacksWithin(block, x, possible);
     }
   }
 }
@@ -62,7 +65,13 @@ export function shadeShip(stowage, container) {
     const unit = units[at];
     if (unit === itself) continue;
     const demands = (byLoad[unit.load.index] ??= listDemands(demandsBetween(companyRules, load, unit.load)));
-    for (let next = 0; next < demands.length; next++) paintAround(canvas, unit, load.type, demands[next]);
+    if (demands.length === 0) continue;
+    const zones = zonesAround(unit.surroundings, load.type, unit.load.type);
+    for (let next = demands.length - 1; next >= 0; next--) {
+      const { needIndex, weight } = demands[next];
+      const around = zones.byNeed[needIndex] ?? zones.find(needIndex);
+      if (around) paintAround(canvas, unit, around, weight);
+    }
   }
   return toSlots(canvas, ship);
 }

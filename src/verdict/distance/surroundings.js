@@ -38,14 +38,20 @@ function findZones({ from, all, near }, needIndex, type, otherType) {
     if (certain === WHOLE_BEAM) zones.wholly.push(block.index);
     else if (possible > 0) {
       const anyTier = reaches.every((order) => order.certain.reach === certain && order.possible.reach === possible);
-      zones.partly.push({ block, certain, possible, byTier: anyTier ? null : reaches });
+      zones.partly.push({ block, index: block.index, certain, possible, byTier: anyTier ? null : reaches });
     }
   }
-  return zones;
+  return zones.wholly.length + zones.partly.length > 0 && zones;
 }
 
-/** The blocks that a need closes to a container of `type` around one of `otherType`: `wholly`, or `partly` and how far. */
-export function zonesAround(surroundings, needIndex, type, otherType) {
-  const key = withTypes(needIndex, type, otherType);
-  return (surroundings.zones[key] ??= findZones(surroundings, needIndex, type, otherType));
+function zoneFinder(surroundings, type, otherType) {
+  const byNeed = [];
+  return { byNeed, find: (needIndex) => (byNeed[needIndex] = findZones(surroundings, needIndex, type, otherType)) };
 }
+
+/**
+ * `find(needIndex)` gives the blocks that a need closes to a container of `type` around one of `otherType`: `wholly`,
+ * or `partly` and how far. It gives false if there are none, and keeps its answers in `byNeed`.
+ */
+export const zonesAround = (surroundings, type, otherType) =>
+  (surroundings.zones[withTypes(0, type, otherType)] ??= zoneFinder(surroundings, type, otherType));
