@@ -1,5 +1,5 @@
 import { cellOf, isPlaced } from "@/src/cargo/container";
-import { entriesOf } from "@/src/cargo/entry";
+import { holdsSameEntries } from "@/src/cargo/entry";
 import { containerOf } from "@/src/cargo/plan";
 import { distinct } from "@/src/lib/collections";
 import { sameSlot } from "@/src/vessel/slot";
@@ -13,7 +13,6 @@ export function fileTotals(file) {
     bays: distinct(placed.map((container) => container.bay)).length,
     general: file.containers.length - dangerous,
     dangerous,
-    entries: file.entries.length,
     unplaced: file.containers.length - placed.length,
   };
 }
@@ -44,8 +43,7 @@ export function cargoChanges(before, after) {
       continue;
     }
     if (!sameSlot(cellOf(was), cellOf(container))) changes.push({ kind: "moved", container, from: cellOf(was) });
-    const [had, has] = [entriesOf(before, was.key), entriesOf(after, was.key)];
-    if (had.length !== has.length || has.some((entry) => !had.includes(entry))) {
+    if (!holdsSameEntries(before, after, was.key)) {
       changes.push({ kind: "changed", container: { ...container, isDg: true } });
     }
   }

@@ -28,3 +28,9 @@ const NONE = [];
 const byContainer = oncePer((entries) => groupBy(entries, (entry) => entry.containerKey));
 
 export const entriesOf = (plan, containerKey) => byContainer(plan.entries).get(containerKey) ?? NONE;
+
+/** Whether a container holds the very same entries in two plans. */
+export function holdsSameEntries(before, after, containerKey) {
+  const [had, has] = [entriesOf(before, containerKey), entriesOf(after, containerKey)];
+  return had.length === has.length && had.every((entry) => has.includes(entry));
+}

@@ -1,5 +1,5 @@
 import { cellOf } from "@/src/cargo/container";
-import { entriesOf } from "@/src/cargo/entry";
+import { holdsSameEntries } from "@/src/cargo/entry";
 import { containerOf } from "@/src/cargo/plan";
 import { distinctBy } from "@/src/lib/collections";
 import { sameSlot } from "@/src/vessel/slot";
@@ -35,8 +35,7 @@ function isUnchanged(before, after, key) {
   const [was, is] = [containerOf(before, key), containerOf(after, key)];
   if (!was || !is || !sameSlot(cellOf(was), cellOf(is)) || was.type !== is.type || was.reefer !== is.reefer)
     return false;
-  const [had, has] = [entriesOf(before, key), entriesOf(after, key)];
-  return had.length === has.length && had.every((entry) => has.includes(entry));
+  return holdsSameEntries(before, after, key);
 }
 
 /** Drops the marks on containers that an edit moved, changed or removed. */

@@ -62,7 +62,7 @@ export function containersOnTop(plan, container) {
 /** What keeps the best of these slots from green, commonest first: one reason for each cause. */
 function obstaclesAmong(stowage, container, landings) {
   const best = [...landings].sort((a, b) => a.shade - b.shade).slice(0, SLOTS_EXPLAINED);
-  const causeOf = (reason) => (reason.ruleId === "company" ? reason.ruleId : (reason.doubt ?? reason.ruleId));
+  const causeOf = (reason) => reason.doubt ?? reason.ruleId;
   const reasons = best.flatMap(({ slot }) => {
     const verdict = judgeSlot(stowage, container, slot);
     return distinctBy(

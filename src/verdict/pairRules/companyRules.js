@@ -1,8 +1,8 @@
+import { hasHazard } from "../substance/hazards";
+
 function inScope(scope, substance) {
   if (!scope) return true;
-  return scope.unNo
-    ? scope.unNo === substance.unNo
-    : substance.hazards.some((hazard) => hazard.division === scope.class);
+  return scope.unNo ? scope.unNo === substance.unNo : hasHazard(substance, scope.class);
 }
 
 /** For each rule, whether the substance is in its scope and whether the rule is held against it. */

@@ -2,12 +2,12 @@ import { isExplosive } from "@/src/regulations/classes";
 import { firstDoubt, surest } from "../doubts";
 
 function hazardMatch(hazard, { exceptGroups, need }) {
-  const match = { class: hazard.division, doubt: hazard.doubt };
+  const match = { doubt: hazard.doubt };
   // Code 18 spares 1.4S, so a missing letter matters to it only in division 1.4.
   const mayBeSpared =
     exceptGroups && isExplosive(hazard.division) && (need !== "otherShip" || hazard.division === "1.4");
   if (!mayBeSpared || hazard.subsidiary) return [match];
-  if (!hazard.letter) return [{ ...match, doubt: "class" }];
+  if (!hazard.letter) return [{ doubt: "class" }];
   return exceptGroups.includes(hazard.letter) ? [] : [match];
 }
 
@@ -15,8 +15,8 @@ function surestMatch(provision, { classes, sgg, unNos }, { targets, groups, name
   const found = [];
   if (classes.length)
     for (const hazard of targets) if (classes.includes(hazard.division)) found.push(...hazardMatch(hazard, provision));
-  if (groups.length) for (const { name, doubt } of groups) if (sgg.includes(name)) found.push({ group: name, doubt });
-  if (namedAs && unNos.includes(namedAs)) found.push({ unNo: namedAs, doubt: null });
+  if (groups.length) for (const { name, doubt } of groups) if (sgg.includes(name)) found.push({ doubt });
+  if (namedAs && unNos.includes(namedAs)) found.push({ doubt: null });
   return found.length ? surest(found) : null;
 }
 
@@ -26,8 +26,8 @@ function targetOf(provision, other) {
   const named = surestMatch(provision, provision.from, other);
   if (named) return named;
   const perhaps = surestMatch(provision, provision.perhapsFrom, other);
-  if (perhaps) return { ...perhaps, doubt: firstDoubt(perhaps.doubt, "wording") };
-  return provision.need === "otherShip" && other.unknownClass ? { class: "1", doubt: other.unknownClass } : null;
+  if (perhaps) return { doubt: firstDoubt(perhaps.doubt, "wording") };
+  return provision.need === "otherShip" && other.unknownClass ? { doubt: other.unknownClass } : null;
 }
 
 // A column 10B code that names a class, a segregation group or a substance.
@@ -39,7 +39,7 @@ export const provisionCodes = {
     for (let at = 0; at < apart.length; at++) {
       const { need, doubt, code } = apart[at];
       const target = targetOf(apart[at], other);
-      if (target) ask(need, firstDoubt(doubt, target.doubt), { code, target });
+      if (target) ask(need, firstDoubt(doubt, target.doubt), { code });
     }
   },
 };

@@ -1,4 +1,4 @@
-const hasHazard = (substance, division) => substance.hazards.some((hazard) => hazard.division === division);
+import { hasHazard } from "../substance/hazards";
 
 // A running reefer is a possible source of ignition.
 export const runningReefer = {

@@ -4,6 +4,6 @@ import { runningReefer } from "../pairRules/runningReefer";
 export const ownReefer = {
   id: runningReefer.id,
   source: runningReefer.source,
-  concerns: (substance, { reefer }) => reefer && runningReefer.needs(substance).includes("otherHoldUnderDeck"),
+  concerns: (substance, { reefer }) => reefer && substance.reeferNeeds.includes("otherHoldUnderDeck"),
   check: (substance, { site }) => (site.onDeck ? [] : [{ kind: "ownReefer", doubt: "reefer" }]),
 };

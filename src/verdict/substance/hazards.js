@@ -49,3 +49,6 @@ export function hazardsOf(entry, rows) {
       .join("/"),
   };
 }
+
+/** Whether any of these divisions is the substance's class or a subsidiary hazard, as a fact or a doubt. */
+export const hasHazard = ({ hazards }, ...divisions) => hazards.some(({ division }) => divisions.includes(division));
